@@ -1,0 +1,155 @@
+import {isEqual, omit, omitBy, pickBy} from 'es-toolkit';
+import {
+  EMPTY_BODY,
+  Refusal,
+  bodyOf,
+  clientProblems,
+  injuryProblems,
+  parseInput,
+  type Assessment,
+  type Bundle,
+  type Client,
+  type FieldProblems,
+  type Injury,
+} from '../records';
+import {assessmentIdOf, type CreateChange, type DeleteChange, type PatchChange} from './change';
+import {findOrRefuse, withItem, withStatus} from './lists';
+import {PRESETS, RESOURCES, dayOfWrite, type Resource, type WriteContext} from './resources';
+
+type Fields = Record<string, unknown>;
+type AnyRecord = Fields & {id: string};
+
+export function recordsOf(bundle: Bundle, resource: Resource): AnyRecord[] {
+  return resource === 'clients' ? [bundle.client] : bundle[resource];
+}
+
+function problemsAcrossFields(
+  resource: Resource,
+  record: AnyRecord,
+  context: WriteContext,
+): FieldProblems {
+  if (resource === 'clients') return clientProblems(record as Client, dayOfWrite(context));
+  if (resource === 'injuries') return injuryProblems(record as Injury);
+  return {};
+}
+
+function withRecord(
+  bundle: Bundle,
+  resource: Resource,
+  record: AnyRecord,
+  context: WriteContext,
+): Bundle {
+  const problems = problemsAcrossFields(resource, record, context);
+  if (Object.keys(problems).length > 0) throw new Refusal('invalid', problems);
+  return resource === 'clients'
+    ? {...bundle, client: record as Client}
+    : {...bundle, [resource]: withItem(recordsOf(bundle, resource), record, 'id')};
+}
+
+function givenFields(change: CreateChange | PatchChange): Fields {
+  const fields = parseInput<Fields>(RESOURCES[change.resource][change.op], change.fields);
+  return omitBy(fields, value => value === undefined);
+}
+
+const NO_RECORDS = {
+  assessments: [],
+  findings: [],
+  media: [],
+  programs: [],
+  bookings: [],
+  payments: [],
+  injuries: [],
+  suggestion: [],
+  bodies: {},
+};
+
+export function createRecord(
+  bundle: Bundle | null,
+  change: CreateChange,
+  context: WriteContext,
+): Bundle {
+  const {resource, id} = change;
+  if (bundle && recordsOf(bundle, resource).some(record => record.id === id)) return bundle;
+  const record = {
+    id,
+    ...PRESETS[resource](context, bundle?.client.trainerId ?? context.actorId),
+    ...givenFields(change),
+  };
+  if (resource === 'clients')
+    return withRecord({...NO_RECORDS, client: record as Client}, resource, record, context);
+  if (!bundle) throw new Refusal('not_found');
+
+  const created = withRecord(bundle, resource, {...record, clientId: bundle.client.id}, context);
+  if (resource === 'assessments')
+    return {...created, bodies: {...created.bodies, [id]: EMPTY_BODY}};
+  const parentId = assessmentIdOf(bundle, change);
+  if (parentId) findOrRefuse(bundle.assessments, parentId);
+  return created;
+}
+
+const isGradedByAgeAndSex = ({type}: Assessment): boolean =>
+  type === 'fitness_general' || type === 'fitness_senior';
+
+/** Whether these changed fields are inputs of the assessment's rules, which makes its findings stale. */
+function outdates(
+  bundle: Bundle,
+  change: PatchChange,
+  changed: Fields,
+  assessment: Assessment,
+): boolean {
+  if (change.resource === 'clients') {
+    return (
+      isGradedByAgeAndSex(assessment) &&
+      ['birthDate', 'sex', 'referenceSex'].some(field => field in changed)
+    );
+  }
+  if (change.resource === 'findings' || assessment.id !== assessmentIdOf(bundle, change))
+    return false;
+  return isGradedByAgeAndSex(assessment) || Object.keys(changed).some(field => field !== 'date');
+}
+
+export function patchRecord(bundle: Bundle, change: PatchChange, context: WriteContext): Bundle {
+  const record = findOrRefuse(recordsOf(bundle, change.resource), change.id);
+  const changed = pickBy(givenFields(change), (value, field) => !isEqual(value, record[field]));
+  if (Object.keys(changed).length === 0) return bundle;
+  const patched = withRecord(bundle, change.resource, {...record, ...changed}, context);
+  return withStatus(patched, 'draft', assessment => outdates(bundle, change, changed, assessment));
+}
+
+function withoutLandmarks(bundle: Bundle, assessmentId: string, mediaId: string): Bundle {
+  const body = bodyOf(bundle, assessmentId);
+  const landmarks = body.landmarks.filter(({key}) => key !== mediaId);
+  if (landmarks.length === body.landmarks.length) return bundle;
+  const bodies = {...bundle.bodies, [assessmentId]: {...body, landmarks}};
+  return withStatus({...bundle, bodies}, 'draft', ({id}) => id === assessmentId);
+}
+
+export function deleteRecord(bundle: Bundle, change: DeleteChange, context: WriteContext): Bundle {
+  const {resource, id} = change;
+  if (resource === 'clients') {
+    // A second deletion takes a new id but keeps the first date, so that it cannot put off the purge.
+    return {
+      ...bundle,
+      client: {
+        ...bundle.client,
+        deletedAt: bundle.client.deletedAt ?? context.at,
+        deletionId: context.writeId,
+      },
+    };
+  }
+  const record = findOrRefuse(recordsOf(bundle, resource), id);
+  const rest = {
+    ...bundle,
+    [resource]: recordsOf(bundle, resource).filter(other => other !== record),
+  };
+  if (resource === 'assessments') {
+    return {
+      ...rest,
+      bodies: omit(rest.bodies, [id]),
+      findings: rest.findings.filter(finding => finding.assessmentId !== id),
+      media: rest.media.filter(item => item.assessmentId !== id),
+    };
+  }
+  const parentId = assessmentIdOf(bundle, change);
+  return resource === 'media' && parentId ? withoutLandmarks(rest, parentId, id) : rest;
+}
