@@ -1,0 +1,78 @@
+import {randomUUID} from 'node:crypto';
+import {
+  DAY_MS,
+  INVITE_CODE_LENGTH,
+  INVITE_DAYS,
+  Refusal,
+  toInstant,
+  type Facility,
+  type Invite,
+  type Role,
+} from '@plumbline/core';
+import {and, eq, gt, isNull} from 'drizzle-orm';
+import {randomCode} from '../auth/secrets';
+import {profiles} from '../auth/tables';
+import type {Queryable, Transaction} from '../db/database';
+import type {Services} from '../services';
+import {facilities, invites} from './tables';
+
+/** Makes the phones of all its staff fetch `GET /me` again. */
+export async function touchFacility(db: Queryable, facilityId: string): Promise<void> {
+  await db.update(facilities).set({revision: randomUUID()}).where(eq(facilities.id, facilityId));
+}
+
+async function join(
+  tx: Transaction,
+  profileId: string,
+  facilityId: string,
+  role: Role,
+): Promise<void> {
+  const {rowCount} = await tx
+    .update(profiles)
+    .set({facilityId, role})
+    .where(and(eq(profiles.id, profileId), isNull(profiles.facilityId)));
+  if (!rowCount) throw new Refusal('already_in_facility');
+  await touchFacility(tx, facilityId);
+}
+
+export function createFacility(
+  {db, clock}: Services,
+  adminId: string,
+  details: Omit<Facility, 'id' | 'createdAt'>,
+): Promise<Facility> {
+  const facility = {id: randomUUID(), createdAt: toInstant(clock.now()), ...details};
+  return db.transaction(async tx => {
+    await tx.insert(facilities).values(facility);
+    await join(tx, adminId, facility.id, 'admin');
+    return facility;
+  });
+}
+
+export async function createInvite(
+  {db, clock}: Services,
+  facilityId: string,
+  role: Invite['role'],
+): Promise<Invite> {
+  const invite = {
+    code: randomCode(INVITE_CODE_LENGTH),
+    role,
+    expiresAt: toInstant(clock.now() + INVITE_DAYS * DAY_MS),
+  };
+  await db.insert(invites).values({...invite, facilityId});
+  return invite;
+}
+
+export function redeemInvite(
+  {db, clock}: Services,
+  profileId: string,
+  code: string,
+): Promise<void> {
+  return db.transaction(async tx => {
+    const [invite] = await tx
+      .delete(invites)
+      .where(and(eq(invites.code, code), gt(invites.expiresAt, toInstant(clock.now()))))
+      .returning();
+    if (!invite) throw new Refusal('wrong_code', {code: 'wrong_code'});
+    await join(tx, profileId, invite.facilityId, invite.role);
+  });
+}

@@ -1,0 +1,4 @@
+import type {Api, Services} from '../services';
+
+// SEAM
+export function mediaRoutes(_api: Api, _services: Services): void {}

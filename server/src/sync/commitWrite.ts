@@ -1,0 +1,143 @@
+import {randomUUID} from 'node:crypto';
+import {
+  DAY_MS,
+  NO_MARKS,
+  Refusal,
+  WRITE_HEADERS,
+  decideWrite,
+  stampFor,
+  targetOf,
+  toInstant,
+  type Change,
+  type MediaItem,
+  type WriteHeaders,
+} from '@plumbline/core';
+import {and, eq, isNull, lt, or} from 'drizzle-orm';
+import {differenceBy, isEqual} from 'es-toolkit';
+import type {StaffCaller} from '../auth/guard';
+import {profiles} from '../auth/tables';
+import type {Transaction} from '../db/database';
+import {readBundle, type BodyChoice} from '../records/readBundles';
+import {insertBundles, updateBundle} from '../records/storeBundles';
+import type {Services} from '../services';
+import {lockClients} from './lockClients';
+import {receipts, recordMarks} from './tables';
+
+const RECEIPT_MS = 90 * DAY_MS;
+const ACTIVITY_GRAIN_MS = 60_000;
+
+export interface WriteRequest {
+  caller: StaffCaller;
+  clientId: string;
+  change: Change;
+  headers: WriteHeaders;
+}
+
+function bodiesNeededBy(change: Change): BodyChoice {
+  if (change.op === 'put') return [change.assessmentId];
+  return change.op === 'analyse' || (change.op === 'delete' && change.resource === 'media')
+    ? 'all'
+    : [];
+}
+
+function decidesExistence(change: Change): boolean {
+  return (
+    change.op === 'restore' ||
+    ((change.op === 'create' || change.op === 'delete') && change.resource === 'clients')
+  );
+}
+
+async function requireActiveTrainer(
+  tx: Transaction,
+  facilityId: string,
+  trainerId: string,
+): Promise<void> {
+  const found = await tx.$count(
+    profiles,
+    and(
+      eq(profiles.id, trainerId),
+      eq(profiles.facilityId, facilityId),
+      profiles.active,
+      isNull(profiles.deletionRequestedAt),
+    ),
+  );
+  if (!found) throw new Refusal('invalid', {trainerId: 'invalid'});
+}
+
+/** Returns the media items that the write removed. */
+async function applyOnce(
+  tx: Transaction,
+  {clock}: Services,
+  {caller, clientId, change, headers}: WriteRequest,
+): Promise<MediaItem[]> {
+  const writeId = headers[WRITE_HEADERS.writeId] ?? randomUUID();
+  const {timeZone} = caller.facility;
+  // A copy of this write that is still running makes this insert wait. A refusal rolls the receipt back.
+  const receipt = await tx
+    .insert(receipts)
+    .values({
+      profileId: caller.id,
+      writeId,
+      expiresAt: decidesExistence(change) ? null : toInstant(clock.now() + RECEIPT_MS),
+    })
+    .onConflictDoNothing();
+  if (!receipt.rowCount) return [];
+
+  const before = (await lockClients(tx, [clientId]))
+    ? await readBundle(tx, clientId, bodiesNeededBy(change))
+    : null;
+  const recordId = targetOf(clientId, change);
+  const [storedMarks = NO_MARKS] = await tx
+    .select({stamps: recordMarks.stamps, deleted: recordMarks.deleted})
+    .from(recordMarks)
+    .where(and(eq(recordMarks.recordId, recordId), eq(recordMarks.clientId, clientId)));
+
+  const now = clock.now();
+  const {bundle, marks} = decideWrite(before, storedMarks, {
+    writeId,
+    actor: caller,
+    timeZone,
+    change,
+    stamp: stampFor(headers, writeId, now),
+    now,
+  });
+  if (change.op === 'reassign') await requireActiveTrainer(tx, caller.facilityId, change.trainerId);
+
+  if (!before) await insertBundles(tx, [bundle], timeZone);
+  else if (bundle !== before) await updateBundle(tx, before, bundle, timeZone);
+  if (!isEqual(marks, storedMarks)) {
+    await tx
+      .insert(recordMarks)
+      .values({recordId, clientId, ...marks})
+      .onConflictDoUpdate({target: [recordMarks.recordId, recordMarks.clientId], set: marks});
+  }
+  return differenceBy(before?.media ?? [], bundle.media, ({id}) => id);
+}
+
+// Outside the write's transaction, so that one trainer's writes do not queue on their profile row.
+async function noteActivity({db, clock}: Services, profileId: string): Promise<void> {
+  const now = clock.now();
+  const isStale = or(
+    isNull(profiles.lastActiveAt),
+    lt(profiles.lastActiveAt, toInstant(now - ACTIVITY_GRAIN_MS)),
+  );
+  await db
+    .update(profiles)
+    .set({lastActiveAt: toInstant(now)})
+    .where(and(eq(profiles.id, profileId), isStale));
+}
+
+/** The one path for every write to a client or to a record under them. */
+export async function commitWrite(services: Services, request: WriteRequest): Promise<void> {
+  const removedMedia = await services.db.transaction(tx => applyOnce(tx, services, request));
+  await Promise.all([
+    noteActivity(services, request.caller.id),
+    ...removedMedia
+      .filter(({uploaded}) => uploaded)
+      .map(({storagePath}) => services.media.remove(storagePath)),
+  ]);
+}
+
+export async function sweepReceipts({db, clock}: Services): Promise<void> {
+  await db.delete(receipts).where(lt(receipts.expiresAt, toInstant(clock.now())));
+}

@@ -1,0 +1,4 @@
+import type {Api, Services} from '../services';
+
+// SEAM
+export function transferRoutes(_api: Api, _services: Services): void {}
