@@ -1,0 +1,33 @@
+const TRANSFORMED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@sentry',
+  '@formatjs',
+  '@exodus',
+  'nativewind',
+  'lucide-react-native',
+  'gifted-charts-core',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+  'standard-navigation',
+];
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    // Tests that end in .test.ts need no phone, and run under Vitest.
+    testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    transform: {'\\.mjs$': preset.transform['\\.[jt]sx?$']},
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
+    moduleNameMapper: {'\\.css$': '<rootDir>/src/testing/stylesheet.js'},
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
+  };
+}
+
+module.exports = {projects: [project('ios'), project('android')], testTimeout: 120_000};

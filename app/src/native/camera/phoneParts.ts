@@ -1,0 +1,4 @@
+import type {CameraParts} from './parts';
+
+// SEAM
+export const phoneCameraParts = {} as CameraParts;

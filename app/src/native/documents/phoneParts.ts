@@ -1,0 +1,4 @@
+import type {DocumentParts} from './parts';
+
+// SEAM
+export const phoneDocumentParts = {} as DocumentParts;

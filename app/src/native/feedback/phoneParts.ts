@@ -1,0 +1,4 @@
+import type {FeedbackParts} from './parts';
+
+// SEAM
+export const phoneFeedbackParts = {} as FeedbackParts;

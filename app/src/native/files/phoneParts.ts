@@ -1,0 +1,4 @@
+import type {FileParts} from './parts';
+
+// SEAM
+export const phoneFileParts = {} as FileParts;

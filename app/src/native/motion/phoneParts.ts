@@ -1,0 +1,4 @@
+import type {MotionParts} from './parts';
+
+// SEAM
+export const phoneMotionParts = {} as MotionParts;

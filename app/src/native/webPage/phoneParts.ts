@@ -1,0 +1,4 @@
+import type {WebPageParts} from './parts';
+
+// SEAM
+export const phoneWebPageParts = {} as WebPageParts;

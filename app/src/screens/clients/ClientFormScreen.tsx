@@ -1,0 +1,117 @@
+import {ADULT_AGE, ageOn, daySchema, sexSchema, type Client} from '@plumbline/core';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {DateField} from '../../components/DateField';
+import {Field, Labelled} from '../../components/Field';
+import {FormScreen} from '../../components/FormScreen';
+import {Segmented} from '../../components/Segmented';
+import {showToast} from '../../components/toast';
+import {Checkbox} from '../../components/Toggles';
+import {WithClient} from '../../components/WithClient';
+import {useSave} from '../../hooks/clients';
+import {useToday} from '../../hooks/me';
+import {changedFields, useForm} from '../../hooks/useForm';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {newId} from '../../lib/newId';
+import type {ScreenProps} from '../../navigation/routes';
+import {useNavigate} from '../../navigation/useNavigate';
+import {checkClientForm, formValuesOf} from './clientForm';
+
+function ClientForm({client}: {client?: Client}): ReactNode {
+  const {t} = useTranslation('clients');
+  const navigation = useNavigate();
+  const save = useSave();
+  const today = useToday();
+  const [opened] = useState(client);
+  const [id] = useState(() => opened?.id ?? newId());
+
+  const form = useForm({
+    initialValues: formValuesOf(opened, today),
+    check: values => checkClientForm(values, today),
+    onSubmit: async fields => {
+      const saved = await save(
+        id,
+        opened
+          ? {op: 'patch', resource: 'clients', id, fields: changedFields(opened, fields)}
+          : {op: 'create', resource: 'clients', id, fields},
+      );
+      if (!saved) return;
+      showToast(t('common:saved'));
+      if (opened) navigation.goBack();
+      else navigation.replace('ClientDetail', {clientId: id});
+    },
+  });
+  useLeaveGuard(form);
+
+  const {birthDate} = form.values;
+  const isMinor = daySchema.safeParse(birthDate).success && ageOn(birthDate, today) < ADULT_AGE;
+
+  return (
+    <FormScreen
+      title={t(opened ? 'edit' : 'new')}
+      submitLabel={t('common:save')}
+      form={form}
+      after={
+        <Card>
+          <Field
+            multiline
+            label={t('form.chartNotes')}
+            placeholder={t('form.chartNotesHint')}
+            {...form.field('chartNotes')}
+          />
+        </Card>
+      }>
+      <Field
+        label={t('form.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+        {...form.text('name', 'birthDate')}
+      />
+      <DateField
+        label={t('form.birthDate')}
+        opensAt="1990-01-01"
+        {...form.text('birthDate', 'phone')}
+      />
+      <Labelled label={t('form.sex')}>
+        <Segmented
+          label={t('form.sex')}
+          options={sexSchema.options.map(value => ({value, label: t(`common:sex.${value}`)}))}
+          {...form.field('sex')}
+        />
+      </Labelled>
+      <Field
+        label={t('form.phone')}
+        inputMode="tel"
+        autoComplete="off"
+        {...form.text('phone', 'firstRegisteredAt')}
+      />
+      <DateField
+        label={t('form.firstRegisteredAt')}
+        {...form.text('firstRegisteredAt', isMinor ? 'guardianName' : undefined)}
+      />
+      {isMinor && (
+        <Field
+          label={t('form.guardianName')}
+          hint={t('form.guardianHint')}
+          autoCapitalize="words"
+          {...form.text('guardianName')}
+        />
+      )}
+      <Checkbox
+        label={t('form.consent')}
+        detail={t(isMinor ? 'form.guardianConsentDetail' : 'form.consentDetail')}
+        {...form.field('consent')}
+      />
+    </FormScreen>
+  );
+}
+
+export function ClientFormScreen({route}: ScreenProps<'ClientForm'>): ReactNode {
+  if (!route.params) return <ClientForm />;
+  return (
+    <WithClient clientId={route.params.clientId}>
+      {({client}) => <ClientForm client={client} />}
+    </WithClient>
+  );
+}

@@ -1,0 +1,27 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../components/Button';
+import {Screen} from '../../components/Screen';
+import {useNavigate} from '../../navigation/useNavigate';
+import {ClientFinder} from './components/ClientFinder';
+
+export function ClientsScreen(): ReactNode {
+  const {t} = useTranslation('clients');
+  const navigation = useNavigate();
+  return (
+    <Screen
+      root
+      scrolls={false}
+      title={t('common:tabs.clients')}
+      action={
+        <IconButton
+          label={t('new')}
+          icon={UserPlus}
+          onPress={() => navigation.navigate('ClientForm')}
+        />
+      }>
+      <ClientFinder onChoose={clientId => navigation.navigate('ClientDetail', {clientId})} />
+    </Screen>
+  );
+}

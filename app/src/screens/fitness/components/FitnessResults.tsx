@@ -1,0 +1,7 @@
+import type {Bundle, Subject} from '@plumbline/core';
+import type {ReactNode} from 'react';
+
+// SEAM
+export function FitnessResults(_: {bundle: Bundle; subject: Subject}): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type {ScreensOf} from '../../navigation/routes';
+
+export type PaymentsRoutes = {};
+
+// SEAM
+export const paymentsScreens: ScreensOf<PaymentsRoutes> = {};

@@ -1,0 +1,7 @@
+import type {Bundle} from '@plumbline/core';
+import type {ReactNode} from 'react';
+
+// SEAM
+export function TrendCard(_: {bundle: Bundle}): ReactNode {
+  return null;
+}

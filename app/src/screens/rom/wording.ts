@@ -1,0 +1,12 @@
+import type {AreaWording} from '../analysis/areaWording';
+
+// SEAM
+export const romWording: AreaWording = {
+  finding: ({code, description}) => ({title: code, detail: description, reason: code}),
+  measurement: ({key, value}) => ({
+    name: key,
+    value: String(value),
+    change: String,
+    inUserUnits: Number,
+  }),
+};

@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+
+// SEAM
+export function TodayRing(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type {ScreensOf} from '../../navigation/routes';
+
+export type ScheduleRoutes = {};
+
+// SEAM
+export const scheduleScreens: ScreensOf<ScheduleRoutes> = {};

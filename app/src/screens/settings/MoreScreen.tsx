@@ -1,0 +1,75 @@
+import {belongsTo} from '@plumbline/core';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Presentation from 'lucide-react-native/icons/presentation';
+import Settings from 'lucide-react-native/icons/settings';
+import UserCog from 'lucide-react-native/icons/user-cog';
+import Users from 'lucide-react-native/icons/users';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {Chip} from '../../components/Chip';
+import {Person} from '../../components/Person';
+import {Row, Rows} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {useFacility, useMe} from '../../hooks/me';
+import {useNavigate} from '../../navigation/useNavigate';
+
+const GROUPS = [
+  {
+    audience: 'admin',
+    links: [
+      ['Trainers', UserCog],
+      ['FacilityClients', Users],
+    ],
+  },
+  {
+    audience: 'staff',
+    links: [
+      ['ExerciseLibrary', Dumbbell],
+      ['Lectures', Presentation],
+      ['Classes', GraduationCap],
+    ],
+  },
+  {
+    audience: 'staff',
+    links: [
+      ['ImportClients', FileUp],
+      ['ExportData', FileDown],
+      ['Settings', Settings],
+    ],
+  },
+] as const;
+
+export function MoreScreen(): ReactNode {
+  const {t} = useTranslation('settings');
+  const navigation = useNavigate();
+  const {profile} = useMe();
+  return (
+    <Screen root title={t('common:tabs.more')}>
+      <Card>
+        <Person
+          name={profile.displayName}
+          detail={useFacility().name}
+          trailing={<Chip tone="accent" label={t(`common:roles.${profile.role}`)} />}
+        />
+      </Card>
+      {GROUPS.filter(({audience}) => belongsTo(profile, audience)).map(({links}) => (
+        <Card key={links[0][0]}>
+          <Rows>
+            {links.map(([route, icon]) => (
+              <Row
+                key={route}
+                icon={icon}
+                title={t(`more.${route}`)}
+                onPress={() => navigation.navigate(route)}
+              />
+            ))}
+          </Rows>
+        </Card>
+      ))}
+    </Screen>
+  );
+}

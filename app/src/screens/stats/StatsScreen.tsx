@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+
+// SEAM
+export function StatsScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,4 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+// SEAM
+export const romCaptureSlice = createSlice({name: 'romCapture', initialState: {}, reducers: {}});

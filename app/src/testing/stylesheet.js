@@ -1,0 +1,1 @@
+// Metro compiles the Tailwind stylesheet; Jest has no use for it.
