@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+
+// SEAM
+export function CameraControls(): ReactNode {
+  return null;
+}

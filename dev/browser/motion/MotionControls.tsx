@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+
+// SEAM
+export function MotionControls(): ReactNode {
+  return null;
+}

@@ -1,0 +1,4 @@
+import type {WebPageParts} from '@plumbline/app/src/native/webPage/parts';
+
+// SEAM
+export const browserWebPageParts = {} as WebPageParts;

@@ -1,0 +1,4 @@
+import type {Demo} from '../demo';
+
+// SEAM
+export function addSpecialTests(_demo: Demo): void {}
