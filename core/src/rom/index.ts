@@ -1,1 +1,3 @@
+export * from './grading';
+export * from './movements';
 export * from './rules';
