@@ -1,2 +1,4 @@
 export * from './analyse';
+export * from './clientFindings';
+export * from './reviewedFindings';
 export * from './ruleSet';

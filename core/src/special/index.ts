@@ -1,1 +1,3 @@
+export * from './clusters';
 export * from './rules';
+export * from './tests';

@@ -1,0 +1,90 @@
+import {uniqBy} from 'es-toolkit';
+import type {Day} from '../calendar';
+import {
+  REGIONS,
+  bodyOf,
+  findingKey,
+  newestFirst,
+  type Area,
+  type Assessment,
+  type Bundle,
+} from '../records';
+import {referralOf} from '../special/rules';
+import {assessmentFindings, worstFindingsFirst, type ReviewedFinding} from './reviewedFindings';
+import {subjectOf} from './ruleSet';
+import {RULES_BY_TYPE} from './runRules';
+
+export type ResolvedFinding = ReviewedFinding & {resolvedOn: Day};
+
+export interface ClientFindings {
+  /** Referrals first, then the worst. */
+  current: ReviewedFinding[];
+  /** Measured again and no longer found, or closed by the trainer. The latest first. */
+  resolved: ResolvedFinding[];
+  /** These would be current, had the trainer not dismissed them. */
+  dismissed: ReviewedFinding[];
+}
+
+const isUrgency = (state: string | null): boolean =>
+  state === 'before_exercise' || state === 'same_day';
+
+/**
+ * Where a client stands across all their assessments, drafts included. A newer look at the same
+ * topic supersedes a finding, except a referral, which stays until it is cleared or made again.
+ */
+export function clientFindings(bundle: Bundle): ClientFindings {
+  const standing: ReviewedFinding[] = [];
+  const resolved: ResolvedFinding[] = [];
+  const nextLookAt = new Map<string, Assessment>();
+  const foundLater = new Set<string>();
+  const referredLater = new Set<string>();
+
+  for (const assessment of [...bundle.assessments].sort(newestFirst)) {
+    for (const finding of assessmentFindings(bundle, assessment)) {
+      if (finding.source === 'trainer') {
+        if (finding.clearedOn) resolved.push({...finding, resolvedOn: finding.clearedOn});
+        else standing.push(finding);
+        continue;
+      }
+      const identity = `${finding.topic}/${findingKey(finding)}`;
+      const nextLook = nextLookAt.get(finding.topic);
+      const awaitsClearance = isUrgency(finding.hold) && !referredLater.has(identity);
+      if (!nextLook || awaitsClearance) standing.push(finding);
+      else if (!foundLater.has(identity) && !finding.dismissed)
+        resolved.push({...finding, resolvedOn: nextLook.date});
+      foundLater.add(identity);
+      if (isUrgency(referralOf(finding))) referredLater.add(identity);
+    }
+    const {topics} = RULES_BY_TYPE[assessment.type].evaluate(subjectOf(bundle, assessment));
+    for (const topic of topics) nextLookAt.set(topic, assessment);
+  }
+
+  const sorted = worstFindingsFirst(standing);
+  return {
+    current: sorted.filter(({dismissed}) => !dismissed),
+    resolved: resolved.sort((a, b) => b.resolvedOn.localeCompare(a.resolvedOn)),
+    dismissed: sorted.filter(({dismissed}) => dismissed),
+  };
+}
+
+/** The regions whose exercises wait for clearance or for an answer. */
+export function heldRegions(bundle: Bundle): Set<Area> {
+  const assessments = bundle.assessments.filter(({type}) => type === 'special');
+  const {current} = clientFindings({...bundle, assessments});
+  return new Set(current.filter(({hold}) => hold).map(({region}) => region));
+}
+
+/** The regions where a test or a movement hurt the last time that it was done. */
+export function painfulRegions(bundle: Bundle): Set<Area> {
+  const readings = [...bundle.assessments].sort(newestFirst).flatMap(({id}) => {
+    const {specialTests, measurements} = bodyOf(bundle, id);
+    return [
+      ...specialTests
+        .filter(({result}) => result !== 'not_done')
+        .map(({key, pain}) => ({key: `${key}/test`, painful: pain > 0})),
+      ...measurements,
+    ];
+  });
+  const hurting = uniqBy(readings, ({key}) => key).filter(({painful}) => painful);
+  return new Set(REGIONS.filter(region => hurting.some(({key}) => key.startsWith(`${region}.`))));
+}
