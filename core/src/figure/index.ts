@@ -1,1 +1,2 @@
-export {}; // SEAM
+export * from './drawFigure';
+export type {Pose} from './pose';
