@@ -1,1 +1,16 @@
+export * from './batteries';
+export * from './entry';
+export {
+  fitnessLevel,
+  fitnessNorms,
+  fitnessTakerOf,
+  gradeFitnessTest,
+  hasOwnNorms,
+  type FitnessGrading,
+  type FitnessTaker,
+} from './grade';
+export type {FitnessNorm} from './norms';
 export * from './rules';
+export * from './scale';
+export * from './seniorFlags';
+export {NORM_SEXES} from './tables/normTable';

@@ -1,1 +1,1 @@
-export {}; // SEAM
+export {previousMeasurements, type DatedMeasurement} from './history';
