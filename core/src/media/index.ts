@@ -1,1 +1,2 @@
-export {}; // SEAM
+export * from './limits';
+export * from './mediaOf';

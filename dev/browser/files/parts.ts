@@ -1,4 +1,13 @@
 import type {FileParts} from '@plumbline/app/src/native/files/parts';
+import {memoize} from 'es-toolkit';
+import {Asset} from 'expo-asset';
+import {browserFolder, revokeObjectUrls} from './browserFolder';
 
-// SEAM
-export const browserFileParts = {} as FileParts;
+export const browserFileParts: FileParts = {
+  openFolder: userId => Promise.resolve(browserFolder(userId)),
+  clearFileCaches: () => Promise.resolve(revokeObjectUrls()),
+  readAsset: memoize(async (asset: number) => {
+    const answer = await fetch(Asset.fromModule(asset).uri);
+    return new Uint8Array(await answer.arrayBuffer());
+  }),
+};
