@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import type {Day} from './calendar';
 import {daySchema} from './records/primitives';
 
@@ -11,7 +12,24 @@ export function parseTypedNumber(text: string): number | null {
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
 }
 
-export type DayOrder = 'day_first' | 'month_first';
+const TYPED_TIME =
+  /^(오전|오후)?(\d{1,2})(?:[:.h]?(\d\d)|h|시(?:(\d{1,2})분?)?)?(?:([ap])\.?m?\.?)?$/;
+
+/** Reads "9:30", "0930", "9.30", "2 pm" or "오후 2시 30분" as `HH:mm`. Anything else is null. */
+export function parseTypedTime(text: string): string | null {
+  const plain = text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+  const [, before, hours, minutes, koreanMinutes, after] = TYPED_TIME.exec(plain) ?? [];
+  const half = before ?? after;
+  if (hours === undefined || (half && Number(hours) > 12)) return null;
+  const hour = half ? (Number(hours) % 12) + (half === 'p' || half === '오후' ? 12 : 0) : hours;
+  const time = [hour, minutes ?? koreanMinutes ?? 0]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
+  return z.iso.time().safeParse(time).data ?? null;
+}
+
+export const dayOrderSchema = z.enum(['day_first', 'month_first']);
+export type DayOrder = z.infer<typeof dayOrderSchema>;
 export type TypedDay = {day: Day; problem?: undefined} | {problem: 'not_a_date' | 'ambiguous_date'};
 
 const MONTHS =
@@ -42,8 +60,9 @@ export function parseTypedDay(text: string, order?: DayOrder): TypedDay {
     .normalize('NFKC')
     .trim()
     .toLowerCase()
-    .replace(/[t\s]\d{1,2}:\d\d.*$/, '')
-    .replace(/(\d)(st|nd|rd|th)\b/, '$1')
+    .replace(/(?:(\d)t|\s)\d{1,2}:\d\d.*$/, '$1')
+    .replace(/^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/, '')
+    .replace(/(\d)(st|nd|rd|th)\b( of)?/, '$1')
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3');
   const parts = plain.match(/\d+|[a-z]+/g) ?? [];
   const candidates = parts.length === 3 ? readings(parts, order) : [];

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {Day} from '../calendar';
 import {
   currencySchema,
   daySchema,
@@ -35,6 +36,9 @@ export const bookingSchema = z.object({
   ...newBookingSchema.shape,
 });
 export type Booking = z.infer<typeof bookingSchema>;
+
+/** The methods that the app offers and translates. */
+export const PAYMENT_METHODS = ['card', 'cash', 'transfer', 'other'];
 
 export const newPaymentSchema = z.strictObject({
   /** In the currency's minor unit: cents, or whole won. */
@@ -74,4 +78,18 @@ export function injuryProblems({
   recovered,
 }: Pick<Injury, 'onset' | 'recovered'>): FieldProblems {
   return recovered !== null && recovered < onset ? {recovered: 'before_onset'} : {};
+}
+
+/**
+ * Catches a mistyped year in a form. The server does not refuse such dates, because a phone whose
+ * clock runs ahead would then lose its queued work.
+ */
+export function checkNotInFuture<Field extends string>(
+  today: Day,
+  ...fields: Field[]
+): z.core.CheckFn<Record<Field, Day | null>> {
+  return ({value, issues}) => {
+    for (const field of fields.filter(name => (value[name] ?? today) > today))
+      issues.push({code: 'custom', message: 'in_the_future', path: [field], input: value[field]});
+  };
 }

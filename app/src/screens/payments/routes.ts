@@ -1,6 +1,6 @@
 import type {ScreensOf} from '../../navigation/routes';
+import {PaymentFormScreen} from './PaymentFormScreen';
 
-export type PaymentsRoutes = {};
+export type PaymentsRoutes = {PaymentForm: {clientId: string; paymentId?: string}};
 
-// SEAM
-export const paymentsScreens: ScreensOf<PaymentsRoutes> = {};
+export const paymentsScreens: ScreensOf<PaymentsRoutes> = {PaymentForm: PaymentFormScreen};

@@ -1,0 +1,80 @@
+import {countBy, range} from 'es-toolkit';
+import {
+  addDays,
+  dayIn,
+  daysBetween,
+  instantAt,
+  toInstant,
+  type Day,
+  type Instant,
+} from '../calendar';
+import type {Attendance, Booking} from '../records';
+
+export const MAX_REPEAT_WEEKS = 52;
+
+export type BookingSlot = Pick<Booking, 'start' | 'durationMin'>;
+
+/** A time on the facility's wall clock. */
+export interface WallTime {
+  day: Day;
+  time: string;
+}
+
+export function bookingEnd({start, durationMin}: BookingSlot): Instant {
+  return toInstant(Date.parse(start) + durationMin * 60_000);
+}
+
+/** One booking may start at the very minute that another ends. */
+export function bookingsOverlap(a: BookingSlot, b: BookingSlot): boolean {
+  const minutesApart = (Date.parse(b.start) - Date.parse(a.start)) / 60_000;
+  return minutesApart < a.durationMin && -minutesApart < b.durationMin;
+}
+
+/** Monday to Sunday. */
+export function weekOf(day: Day): Day[] {
+  const sinceMonday = (new Date(day).getUTCDay() + 6) % 7;
+  return range(7).map(index => addDays(day, index - sinceMonday));
+}
+
+/** Counts in calendar days, so the hour on the wall stays the same across a clock change. */
+export function weeklyStarts({day, time}: WallTime, weeks: number, timeZone: string): Instant[] {
+  return range(weeks).map(week => instantAt(addDays(day, week * 7), time, timeZone));
+}
+
+/** The bookings of the same weekly series that come after this one and are still open. */
+export function laterInSeries(booking: Booking, bookings: Booking[]): Booking[] {
+  return bookings.filter(
+    ({seriesId, start, attendance}) =>
+      seriesId !== null &&
+      seriesId === booking.seriesId &&
+      start > booking.start &&
+      attendance === 'booked',
+  );
+}
+
+/** Where a booking starts once it has followed `leader` to a new day and time. */
+export function startAfterMove(
+  booking: BookingSlot,
+  leader: BookingSlot,
+  to: WallTime,
+  timeZone: string,
+): Instant {
+  const daysBehind = daysBetween(dayIn(leader.start, timeZone), dayIn(booking.start, timeZone));
+  return instantAt(addDays(to.day, daysBehind), to.time, timeZone);
+}
+
+export interface AttendanceTally extends Record<Attendance, number> {
+  /** The share attended of the sessions that were used; null until there is one. */
+  rate: number | null;
+}
+
+export function attendanceTally(bookings: Booking[]): AttendanceTally {
+  const {
+    booked = 0,
+    attended = 0,
+    no_show = 0,
+    cancelled = 0,
+  } = countBy(bookings, ({attendance}) => attendance);
+  const used = attended + no_show;
+  return {booked, attended, no_show, cancelled, rate: used > 0 ? attended / used : null};
+}
