@@ -64,6 +64,15 @@ CREATE TABLE "invites" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "lectures" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"facility_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"date" date NOT NULL,
+	"link_text" text NOT NULL,
+	"url" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "assessments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"client_id" uuid NOT NULL,
@@ -107,11 +116,17 @@ CREATE TABLE "clients" (
 	"revision" uuid NOT NULL,
 	"assessment_count" integer NOT NULL,
 	"search_text" text NOT NULL,
+	"sort_name" text NOT NULL,
 	"sessions_left" integer NOT NULL,
 	"lapses_on" date NOT NULL,
 	"first_package_ends_on" date,
 	"renewed" boolean NOT NULL,
-	"active_days" date[] NOT NULL
+	"active_days" date[] NOT NULL,
+	"booked_days" date[] NOT NULL,
+	"attended_days" date[] NOT NULL,
+	"no_show_days" date[] NOT NULL,
+	"cancelled_days" date[] NOT NULL,
+	"derived_in_zone" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "findings" (
@@ -251,6 +266,7 @@ ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exercises" ADD CONSTRAINT "exercises_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lectures" ADD CONSTRAINT "lectures_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assessments" ADD CONSTRAINT "assessments_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assessments" ADD CONSTRAINT "assessments_trainer_id_profiles_id_fk" FOREIGN KEY ("trainer_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -276,12 +292,15 @@ CREATE INDEX "refresh_tokens_session" ON "refresh_tokens" USING btree ("session_
 CREATE INDEX "sessions_profile" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "exercises_facility" ON "exercises" USING btree ("facility_id");--> statement-breakpoint
 CREATE INDEX "invites_facility" ON "invites" USING btree ("facility_id");--> statement-breakpoint
+CREATE INDEX "lectures_facility" ON "lectures" USING btree ("facility_id");--> statement-breakpoint
 CREATE INDEX "assessments_client" ON "assessments" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "assessments_trainer_date" ON "assessments" USING btree ("trainer_id","date");--> statement-breakpoint
 CREATE INDEX "bookings_client" ON "bookings" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "bookings_trainer_start" ON "bookings" USING btree ("trainer_id","start");--> statement-breakpoint
 CREATE INDEX "clients_trainer" ON "clients" USING btree ("trainer_id");--> statement-breakpoint
 CREATE INDEX "clients_facility" ON "clients" USING btree ("facility_id");--> statement-breakpoint
+CREATE INDEX "clients_trainer_by_name" ON "clients" USING btree ("trainer_id","sort_name","id") WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX "clients_facility_by_name" ON "clients" USING btree ("facility_id","sort_name","id") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "clients_deleted" ON "clients" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX "findings_client" ON "findings" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "findings_assessment" ON "findings" USING btree ("assessment_id");--> statement-breakpoint
