@@ -4,6 +4,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {buildServer, type HttpOptions} from '@plumbline/server/buildServer';
 import {openDatabase} from '@plumbline/server/db/database';
+import {refusalFor} from '@plumbline/server/http/errors';
 import type {Mail} from '@plumbline/server/mail/mailer';
 import {diskMediaStore} from '@plumbline/server/media/mediaStore';
 import type {Services} from '@plumbline/server/services';
@@ -45,7 +46,7 @@ export async function startTestServer(
       prepare: async server => {
         // The server's own log leaves out error messages, which a failing test needs.
         server.addHook('onError', async (_request, _reply, error) => {
-          if (!('status' in error || 'statusCode' in error || http.log)) console.error(error);
+          if (refusalFor(error).status >= 500 && !http.log) console.error(error);
         });
         await prepare?.(server);
       },

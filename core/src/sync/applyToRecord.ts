@@ -38,9 +38,13 @@ function withRecord(
   resource: Resource,
   record: AnyRecord,
   context: WriteContext,
+  replaced?: AnyRecord,
 ): Bundle {
   const problems = problemsAcrossFields(resource, record, context);
-  if (Object.keys(problems).length > 0) throw new Refusal('invalid', problems);
+  // A stored record can look wrong on a phone with a wrong clock. That must not block other edits.
+  const isInherited =
+    replaced && isEqual(problems, problemsAcrossFields(resource, replaced, context));
+  if (Object.keys(problems).length > 0 && !isInherited) throw new Refusal('invalid', problems);
   return resource === 'clients'
     ? {...bundle, client: record as Client}
     : {...bundle, [resource]: withItem(recordsOf(bundle, resource), record, 'id')};
@@ -112,7 +116,7 @@ export function patchRecord(bundle: Bundle, change: PatchChange, context: WriteC
   const record = findOrRefuse(recordsOf(bundle, change.resource), change.id);
   const changed = pickBy(givenFields(change), (value, field) => !isEqual(value, record[field]));
   if (Object.keys(changed).length === 0) return bundle;
-  const patched = withRecord(bundle, change.resource, {...record, ...changed}, context);
+  const patched = withRecord(bundle, change.resource, {...record, ...changed}, context, record);
   return withStatus(patched, 'draft', assessment => outdates(bundle, change, changed, assessment));
 }
 

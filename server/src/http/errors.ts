@@ -3,7 +3,7 @@ import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {LIMIT_WINDOW_SECONDS} from '../auth/attemptLimit';
 import {UNIQUE_VIOLATION, sqlStateOf} from '../db/errors';
 
-function refusalFor(error: FastifyError | Refusal): Refusal {
+export function refusalFor(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
   if (sqlStateOf(error) === UNIQUE_VIOLATION) return new Refusal('conflict');
   if (error.statusCode === 413) return new Refusal('too_large');
