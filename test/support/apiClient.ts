@@ -9,6 +9,8 @@ export function apiClient(baseUrl: string, token: () => string | undefined = () 
       method,
       body: body === undefined ? undefined : JSON.stringify(body),
       headers: {
+        // As a TLS proxy would say, which the production server insists on.
+        'x-forwarded-proto': 'https',
         ...(body !== undefined && {'content-type': 'application/json'}),
         ...(token() && {authorization: `Bearer ${token()}`}),
         ...headers,
