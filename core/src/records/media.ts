@@ -9,6 +9,8 @@ const pixelsSchema = z.int().min(1).max(65_535);
 export const newMediaSchema = z.strictObject({
   /** Null for a photo of a paper chart. */
   assessmentId: idSchema.nullable().default(null),
+  /** Its place in the paper chart. Photos saved together are too close in time to be ordered by it. */
+  page: z.int().min(1).max(100_000).nullable().default(null),
   kind: z.enum(['photo', 'video']),
   view: viewSchema.nullable().default(null),
   /** The size of the upright picture, in which angles are computed. */

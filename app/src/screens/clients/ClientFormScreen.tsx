@@ -1,4 +1,5 @@
-import {ADULT_AGE, ageOn, daySchema, sexSchema, type Client} from '@plumbline/core';
+import {ADULT_AGE, ageOn, daySchema, sexSchema, type Chart, type Client} from '@plumbline/core';
+import {omit} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
@@ -16,35 +17,46 @@ import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {newId} from '../../lib/newId';
 import type {ScreenProps} from '../../navigation/routes';
 import {useNavigate} from '../../navigation/useNavigate';
+import {PaperChartField} from '../media/components/PaperChartField';
+import {usePaperChartEdit} from '../media/usePaperChartEdit';
 import {checkClientForm, formValuesOf} from './clientForm';
+import {NamesakeNotice} from './components/NamesakeNotice';
 
-function ClientForm({client}: {client?: Client}): ReactNode {
+function ClientForm({chart}: {chart?: Chart}): ReactNode {
   const {t} = useTranslation('clients');
   const navigation = useNavigate();
   const save = useSave();
   const today = useToday();
-  const [opened] = useState(client);
+  const [opened] = useState(chart?.client);
   const [id] = useState(() => opened?.id ?? newId());
+  // A new client is saved before their photos, so the form may still be open once they exist.
+  const [lastSaved, setLastSaved] = useState<Partial<Client> | undefined>(opened);
+  const paperChart = usePaperChartEdit(id, chart);
 
   const form = useForm({
     initialValues: formValuesOf(opened, today),
     check: values => checkClientForm(values, today),
     onSubmit: async fields => {
+      // Left to the server's clock unless the trainer chose a date, as this phone's may be wrong.
+      const chosen =
+        fields.firstRegisteredAt === today ? omit(fields, ['firstRegisteredAt']) : fields;
       const saved = await save(
         id,
-        opened
-          ? {op: 'patch', resource: 'clients', id, fields: changedFields(opened, fields)}
-          : {op: 'create', resource: 'clients', id, fields},
+        lastSaved
+          ? {op: 'patch', resource: 'clients', id, fields: changedFields(lastSaved, fields)}
+          : {op: 'create', resource: 'clients', id, fields: chosen},
       );
       if (!saved) return;
+      setLastSaved(fields);
+      if (!(await paperChart.save())) return;
       showToast(t('common:saved'));
       if (opened) navigation.goBack();
       else navigation.replace('ClientDetail', {clientId: id});
     },
   });
-  useLeaveGuard(form);
+  useLeaveGuard({...form, isDirty: form.isDirty || paperChart.isDirty});
 
-  const {birthDate} = form.values;
+  const {name, birthDate} = form.values;
   const isMinor = daySchema.safeParse(birthDate).success && ageOn(birthDate, today) < ADULT_AGE;
 
   return (
@@ -53,14 +65,17 @@ function ClientForm({client}: {client?: Client}): ReactNode {
       submitLabel={t('common:save')}
       form={form}
       after={
-        <Card>
-          <Field
-            multiline
-            label={t('form.chartNotes')}
-            placeholder={t('form.chartNotesHint')}
-            {...form.field('chartNotes')}
-          />
-        </Card>
+        <>
+          <Card>
+            <Field
+              multiline
+              label={t('form.chartNotes')}
+              placeholder={t('form.chartNotesHint')}
+              {...form.field('chartNotes')}
+            />
+          </Card>
+          <PaperChartField edit={paperChart} />
+        </>
       }>
       <Field
         label={t('form.name')}
@@ -73,6 +88,7 @@ function ClientForm({client}: {client?: Client}): ReactNode {
         opensAt="1990-01-01"
         {...form.text('birthDate', 'phone')}
       />
+      <NamesakeNotice id={id} name={name} birthDate={birthDate} />
       <Labelled label={t('form.sex')}>
         <Segmented
           label={t('form.sex')}
@@ -111,7 +127,7 @@ export function ClientFormScreen({route}: ScreenProps<'ClientForm'>): ReactNode 
   if (!route.params) return <ClientForm />;
   return (
     <WithClient clientId={route.params.clientId}>
-      {({client}) => <ClientForm client={client} />}
+      {bundle => <ClientForm chart={bundle} />}
     </WithClient>
   );
 }

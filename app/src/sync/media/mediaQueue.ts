@@ -33,6 +33,7 @@ export interface MediaPlace {
   /** Null for a page of the paper chart. */
   assessmentId: string | null;
   view: MediaView | null;
+  page?: number;
 }
 
 /** Saves the record, with whatever must be saved beside it. Resolves false if it could not. */
@@ -159,7 +160,7 @@ export async function openMediaQueue({
 
   async function add(
     captured: CapturedFile,
-    {clientId, assessmentId, view}: MediaPlace,
+    {clientId, assessmentId, ...place}: MediaPlace,
     save: SaveRecord,
   ): Promise<string | null> {
     const {kind, width, height, durationMs} = captured;
@@ -176,7 +177,7 @@ export async function openMediaQueue({
       await inTurn(() =>
         remember({format: 1, id, clientId, clientName, assessmentId, kind, name, size, addedAt}),
       );
-      const fields = {assessmentId, view, kind, width, height, durationMs};
+      const fields = {assessmentId, ...place, kind, width, height, durationMs};
       saved = await save({op: 'create', resource: 'media', id, fields});
       return saved ? id : null;
     } finally {
