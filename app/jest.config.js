@@ -4,7 +4,7 @@ const TRANSFORMED = [
   '@react-navigation',
   'expo',
   '@expo',
-  '@sentry',
+  '@sentry/react-native',
   '@formatjs',
   '@exodus',
   'nativewind',
