@@ -13,6 +13,8 @@ export interface Call {
   body?: unknown;
   /** The answer is a file: it arrives as a `Uint8Array`. */
   bytes?: boolean;
+  /** For a file that cannot cross a slow network in the usual time. */
+  timeoutMs?: number;
 }
 
 export interface Http {
@@ -59,7 +61,7 @@ export function createHttp(
     if (signal?.aborted) throw new ApiFailure('cancelled');
     const controller = new AbortController();
     const abort = (): void => controller.abort();
-    const timer = setTimeout(abort, timeoutMs);
+    const timer = setTimeout(abort, call.timeoutMs ?? timeoutMs);
     signal?.addEventListener('abort', abort);
     try {
       return await client.request<string | ArrayBuffer>({

@@ -1,4 +1,4 @@
-import {tokenPairSchema, type RefusalCode, type TokenPair} from '@plumbline/core';
+import {removalDueAt, tokenPairSchema, type RefusalCode, type TokenPair} from '@plumbline/core';
 import {z} from 'zod';
 import {revokeSignIn} from '../api/auth/authApi';
 import {createHttp, type Http} from '../api/http';
@@ -43,11 +43,16 @@ export function createGate(device: Device, apiUrl: string, {dispatch}: AppStore)
     await Promise.all([closing?.close(unsentWork), device.secureStore.clear()]);
   }
 
+  function isAccountRemoved(): boolean {
+    const requestedAt = session?.engine.me().profile.deletionRequestedAt;
+    return requestedAt ? Date.parse(removalDueAt(requestedAt)) <= Date.now() : false;
+  }
+
   async function open({userId, ...initial}: StoredSignIn): Promise<void> {
     const opened = await openSession(device, connection, userId, {
       initial,
       store: tokens => remember({userId, ...tokens}),
-      onRefused: reason => void inTurn(() => leave('keep', reason)),
+      onRefused: reason => void inTurn(() => leave(isAccountRemoved() ? 'wipe' : 'keep', reason)),
     });
     opened.engine.subscribe(({type}) => {
       if (type === 'me') dispatch(profileChanged(opened.engine.me()));

@@ -19,11 +19,17 @@ export const FOLLOWS_WRITES = 'follows-writes';
 /** Spread into a small server read's options to keep its last answer for offline use. */
 export const KEPT_OFFLINE = {meta: {keptOffline: true}, gcTime: Infinity};
 
+async function readAgainAfterWrite(queryClient: QueryClient): Promise<void> {
+  const followers = {queryKey: [FOLLOWS_WRITES]};
+  // Invalidating alone lets a first fetch run on, and that one may have started before the write.
+  await queryClient.cancelQueries(followers);
+  await queryClient.invalidateQueries(followers);
+}
+
 function mirror(engine: SyncEngine, queryClient: QueryClient): () => void {
   return engine.subscribe(event => {
     if (event.type === 'status') queryClient.setQueryData(deviceKeys.status, engine.status());
-    if (event.type === 'acknowledged')
-      void queryClient.invalidateQueries({queryKey: [FOLLOWS_WRITES]});
+    if (event.type === 'acknowledged') void readAgainAfterWrite(queryClient);
     if (event.type !== 'records') return;
     queryClient.setQueryData(deviceKeys.charts, engine.charts());
     // An unloaded bundle is undefined, which react-query takes as "no change".

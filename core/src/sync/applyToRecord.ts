@@ -1,4 +1,5 @@
 import {isEqual, omit, omitBy, pickBy} from 'es-toolkit';
+import {isFitnessBattery} from '../fitness/batteries';
 import {
   EMPTY_BODY,
   Refusal,
@@ -91,8 +92,7 @@ export function createRecord(
   return created;
 }
 
-const isGradedByAgeAndSex = ({type}: Assessment): boolean =>
-  type === 'fitness_general' || type === 'fitness_senior';
+const isGradedByAgeAndSex = ({type}: Assessment): boolean => isFitnessBattery(type);
 
 /** Whether these changed fields are inputs of the assessment's rules, which makes its findings stale. */
 function outdates(

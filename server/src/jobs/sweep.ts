@@ -1,13 +1,21 @@
 import type {FastifyBaseLogger} from 'fastify';
 import {sweepSessions} from '../auth/sessions';
 import {sweepDeletedAccounts} from '../deletion/sweep';
+import {followTimeZones} from '../facilities/followTimeZones';
 import {sweepMedia} from '../media/sweep';
 import {sweepDeletedClients} from '../records/purgeClients';
 import type {Services} from '../services';
 import {sweepReceipts} from '../sync/commitWrite';
 
 const SWEEP_INTERVAL_MS = 60 * 60_000;
-const STEPS = [sweepDeletedClients, sweepDeletedAccounts, sweepMedia, sweepReceipts, sweepSessions];
+const STEPS = [
+  sweepDeletedClients,
+  sweepDeletedAccounts,
+  sweepMedia,
+  sweepReceipts,
+  sweepSessions,
+  followTimeZones,
+];
 
 /** Removes whatever has come due. A step that fails does not hold up the rest. */
 export async function sweep(services: Services): Promise<void> {
