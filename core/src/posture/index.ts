@@ -1,1 +1,16 @@
+export {straightened, type PicturePoint, type PictureSize} from './geometry';
+export * from './overlay';
+export {
+  NO_MARKUP,
+  crossedLandmarks,
+  isSideView,
+  markedMediaOf,
+  markupOf,
+  uncrossedLandmarks,
+  type MarkedMedia,
+  type MarkedPicture,
+  type Markup,
+  type PictureReading,
+} from './picture';
+export * from './readings';
 export * from './rules';
