@@ -95,7 +95,7 @@ export function bodyLayers(pose: Pose, joints: Joints): Layer[] {
       fromRadius: each.fromRadius + (index === 0 ? -0.2 : OUTLINE),
       toRadius: each.toRadius + OUTLINE,
     }));
-    return [layer('tint', pose.only ? [] : outline), ...part(segments)];
+    return [layer('tint', shown('chest') ? outline : []), ...part(segments)];
   }
 
   const farLeg: FigureSegment[] = ['farThigh', 'farShin', 'farFoot'];

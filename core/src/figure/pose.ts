@@ -45,6 +45,8 @@ export type FigureAnchor = FigureJoint | StagePoint;
 
 export type FigureProp =
   | {kind: 'wall'; x: number}
+  /** Under a figure that lies across the page and is seen from above. */
+  | {kind: 'mat'}
   /** For a figure whose hip is at `[x, 28]`. It is seen as the figure is. */
   | {kind: 'chair'; x: number}
   | {kind: 'box' | 'table'; from: number; to: number; height: number}

@@ -27,6 +27,10 @@ function propLayer(prop: FigureProp, pose: Pose, joints: Joints): Layer {
   switch (prop.kind) {
     case 'wall':
       return furniture([post(prop.x, Math.max(...Object.values(joints).map(([, y]) => y)) + 8)]);
+    case 'mat': {
+      const corners = [66, 114, 246, 294, 66].map(corner => step(joints.sacrum, corner, 60));
+      return furniture(polyline(corners, RAIL / 2));
+    }
     case 'chair':
       return furniture(chair(prop.x, pose));
     case 'box':
@@ -52,7 +56,7 @@ function propLayer(prop: FigureProp, pose: Pose, joints: Joints): Layer {
   }
 }
 
-const HELD: FigureProp['kind'][] = ['band', 'pole', 'weight'];
+const HELD: FigureProp['kind'][] = ['band', 'pole', 'ball', 'weight'];
 
 export function propLayers(pose: Pose, joints: Joints, place: 'behind' | 'held'): Layer[] {
   return (pose.props ?? [])
