@@ -6,14 +6,16 @@ import {
   Refusal,
   toInstant,
   type Facility,
+  type FacilityPatch,
   type Invite,
   type Role,
 } from '@plumbline/core';
-import {and, eq, gt, isNull} from 'drizzle-orm';
+import {and, desc, eq, gt, isNull} from 'drizzle-orm';
 import {randomCode} from '../auth/secrets';
 import {profiles} from '../auth/tables';
 import type {Queryable, Transaction} from '../db/database';
 import type {Services} from '../services';
+import {followTimeZones} from './followTimeZones';
 import {facilities, invites} from './tables';
 
 /** Makes the phones of all its staff fetch `GET /me` again. */
@@ -46,6 +48,38 @@ export function createFacility(
     await join(tx, adminId, facility.id, 'admin');
     return facility;
   });
+}
+
+export async function updateFacility(
+  services: Services,
+  facilityId: string,
+  patch: FacilityPatch,
+): Promise<void> {
+  await services.db
+    .update(facilities)
+    .set({...patch, revision: randomUUID()})
+    .where(eq(facilities.id, facilityId));
+  if (patch.timeZone) await followTimeZones(services, facilityId);
+}
+
+export function listInvites({db, clock}: Services, facilityId: string): Promise<Invite[]> {
+  return db
+    .select()
+    .from(invites)
+    .where(and(eq(invites.facilityId, facilityId), gt(invites.expiresAt, toInstant(clock.now()))))
+    .orderBy(desc(invites.expiresAt));
+}
+
+export async function revokeInvite(
+  {db}: Services,
+  facilityId: string,
+  code: string,
+): Promise<void> {
+  const {rowCount} = await db
+    .delete(invites)
+    .where(and(eq(invites.facilityId, facilityId), eq(invites.code, code)));
+  // The admin must not believe that a code was stopped when someone has just used it.
+  if (!rowCount) throw new Refusal('not_found');
 }
 
 export async function createInvite(

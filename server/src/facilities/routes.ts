@@ -1,14 +1,24 @@
 import {
+  facilityPatchSchema,
   facilitySchema,
   inviteSchema,
   newFacilitySchema,
   newInviteSchema,
   redeemInviteSchema,
+  typedCodeSchema,
 } from '@plumbline/core';
+import {z} from 'zod';
 import {attemptLimit} from '../auth/attemptLimit';
 import {callerOf, staffOf} from '../auth/guard';
 import type {Api, Services} from '../services';
-import {createFacility, createInvite, redeemInvite} from './facilities';
+import {
+  createFacility,
+  createInvite,
+  listInvites,
+  redeemInvite,
+  revokeInvite,
+  updateFacility,
+} from './facilities';
 
 export function facilityRoutes(api: Api, services: Services): void {
   const guesses = attemptLimit(services.db, 'invite-code', 10);
@@ -26,6 +36,39 @@ export function facilityRoutes(api: Api, services: Services): void {
     },
     async (request, reply) =>
       reply.code(201).send(await createFacility(services, callerOf(request).id, request.body)),
+  );
+
+  api.patch(
+    '/facility',
+    {
+      config: {access: 'admin'},
+      schema: {summary: "Change the facility's details", body: facilityPatchSchema},
+    },
+    async (request, reply) => {
+      await updateFacility(services, staffOf(request).facilityId, request.body);
+      return reply.code(204).send();
+    },
+  );
+
+  api.get(
+    '/invites',
+    {
+      config: {access: 'admin'},
+      schema: {summary: 'The invite codes that still work', response: {200: z.array(inviteSchema)}},
+    },
+    request => listInvites(services, staffOf(request).facilityId),
+  );
+
+  api.delete(
+    '/invites/:code',
+    {
+      config: {access: 'admin'},
+      schema: {summary: 'Revoke an invite code', params: z.object({code: typedCodeSchema})},
+    },
+    async (request, reply) => {
+      await revokeInvite(services, staffOf(request).facilityId, request.params.code);
+      return reply.code(204).send();
+    },
   );
 
   api.post(

@@ -3,8 +3,9 @@ import {eq} from 'drizzle-orm';
 import type {Caller} from '../auth/guard';
 import {digestOf} from '../auth/secrets';
 import {profiles} from '../auth/tables';
-import type {Queryable} from '../db/database';
+import type {Database, Queryable} from '../db/database';
 import {exercises} from '../exercises/tables';
+import {touchFacility} from '../facilities/facilities';
 
 export function meRevisionOf({sessionId, ...standing}: Caller): string {
   return digestOf(JSON.stringify(standing));
@@ -27,4 +28,11 @@ export async function readMe(db: Queryable, caller: Caller): Promise<Me> {
       .where(eq(exercises.facilityId, facility.id))
       .orderBy(exercises.name),
   };
+}
+
+export function rename(db: Database, {id, facilityId}: Caller, displayName: string): Promise<void> {
+  return db.transaction(async tx => {
+    if (facilityId) await touchFacility(tx, facilityId);
+    await tx.update(profiles).set({displayName}).where(eq(profiles.id, id));
+  });
 }

@@ -1,15 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {
-  CHILD_RESOURCES,
-  bodyOf,
-  searchTextOf,
-  standingOf,
-  type Bundle,
-  type Chart,
-} from '@plumbline/core';
-import {and, eq, inArray, sql, type Table} from 'drizzle-orm';
+import {CHILD_RESOURCES, bodyOf, type Bundle, type Chart} from '@plumbline/core';
+import {and, eq, inArray, sql, type SQL, type Table} from 'drizzle-orm';
 import {chunk, difference, differenceBy, isEqual, mapKeys, memoize, snakeCase} from 'es-toolkit';
 import type {Queryable} from '../db/database';
+import {derivedColumnsOf} from './derivedColumns';
 import {BODY_PARTS} from './readBundles';
 import * as tables from './tables';
 
@@ -19,27 +13,27 @@ const ROWS_PER_INSERT = 5000;
 const columnNameOf = memoize(snakeCase);
 
 /** The rows travel as one JSON parameter, so the statement costs the same to build for any number. */
+export function rowsAsTable(table: Table, rows: Record<string, unknown>[]): SQL {
+  const json = JSON.stringify(rows.map(row => mapKeys(row, (_, field) => columnNameOf(field))));
+  return sql`json_populate_recordset(null::${table}, ${json})`;
+}
+
 export async function insertRows(
   db: Queryable,
   table: Table,
   rows: Record<string, unknown>[],
 ): Promise<void> {
   for (const batch of chunk(rows, ROWS_PER_INSERT)) {
-    const json = JSON.stringify(batch.map(row => mapKeys(row, (_, field) => columnNameOf(field))));
-    await db.execute(
-      sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${json})`,
-    );
+    await db.execute(sql`insert into ${table} select * from ${rowsAsTable(table, batch)}`);
   }
 }
 
 function clientRowOf(chart: Chart, timeZone: string): typeof clients.$inferSelect {
   return {
     ...chart.client,
-    ...standingOf(chart, timeZone),
+    ...derivedColumnsOf(chart, timeZone),
     suggestion: chart.suggestion,
     revision: randomUUID(),
-    assessmentCount: chart.assessments.length,
-    searchText: searchTextOf(chart.client),
   };
 }
 

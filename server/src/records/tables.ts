@@ -47,15 +47,28 @@ export const clients = pgTable(
     revision: uuid().notNull(),
     assessmentCount: integer().notNull(),
     searchText: text().notNull(),
+    sortName: text().notNull(),
     sessionsLeft: integer().notNull(),
     lapsesOn: date().notNull(),
     firstPackageEndsOn: date(),
     renewed: boolean().notNull(),
     activeDays: date().array().notNull(),
+    // The day of each booking with that mark, in order.
+    bookedDays: date().array().notNull(),
+    attendedDays: date().array().notNull(),
+    noShowDays: date().array().notNull(),
+    cancelledDays: date().array().notNull(),
+    derivedInZone: text().notNull(),
   },
   table => [
     index('clients_trainer').on(table.trainerId),
     index('clients_facility').on(table.facilityId),
+    index('clients_trainer_by_name')
+      .on(table.trainerId, table.sortName, table.id)
+      .where(sql`deleted_at is null`),
+    index('clients_facility_by_name')
+      .on(table.facilityId, table.sortName, table.id)
+      .where(sql`deleted_at is null`),
     index('clients_deleted')
       .on(table.deletedAt)
       .where(sql`deleted_at is not null`),

@@ -1,4 +1,19 @@
+import {statsQuerySchema, statsSchema} from '@plumbline/core';
+import {staffOf} from '../auth/guard';
 import type {Api, Services} from '../services';
+import {readStats} from './stats';
 
-// SEAM
-export function statsRoutes(_api: Api, _services: Services): void {}
+export function statsRoutes(api: Api, services: Services): void {
+  api.get(
+    '/stats',
+    {
+      config: {access: 'staff'},
+      schema: {
+        summary: "A period's statistics: a trainer's own, or the facility's for its admin",
+        querystring: statsQuerySchema,
+        response: {200: statsSchema},
+      },
+    },
+    request => readStats(services, staffOf(request), request.query),
+  );
+}
