@@ -28,7 +28,7 @@ export function parseTypedTime(text: string): string | null {
   return z.iso.time().safeParse(time).data ?? null;
 }
 
-export const dayOrderSchema = z.enum(['day_first', 'month_first']);
+export const dayOrderSchema = z.enum(['day_first', 'month_first', 'year_first']);
 export type DayOrder = z.infer<typeof dayOrderSchema>;
 export type TypedDay = {day: Day; problem?: undefined} | {problem: 'not_a_date' | 'ambiguous_date'};
 
@@ -50,7 +50,7 @@ function readings(parts: string[], order?: DayOrder): string[][] {
   }
   const [a = '', b = '', year = ''] = parts;
   if (a.length === 4) return [parts];
-  const byOrder = {day_first: [year, b, a], month_first: [year, a, b]};
+  const byOrder = {day_first: [year, b, a], month_first: [year, a, b], year_first: parts};
   return order ? [byOrder[order]] : Object.values(byOrder);
 }
 

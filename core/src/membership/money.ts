@@ -73,10 +73,10 @@ export function parseTypedAmount(text: string, currency: string): TypedAmount {
     .replace(/^\s*[$€£¥₩₹]|[$€£¥₩₹원円]\s*$/, '')
     .trim();
   const digits = minorDigits(currency);
-  const [amount, other] = /\d/.test(figures) ? readingsOf(figures, digits) : [];
+  const readings = /\d/.test(figures) ? readingsOf(figures, digits) : [];
+  const amount = readings.at(-1);
   if (amount === undefined) return {problem: 'not_an_amount'};
-  // Where there are decimals, a lone full stop before three digits may as well be a slip of the thumb.
-  const isUnclear =
-    other !== undefined || (digits > 0 && /^\d+\.\d{3}$/.test(figures) && digits < 3);
+  // "1.200" is how we write dinars, but in dollars it may be thousands or a slip of the thumb.
+  const isUnclear = /^\d+\.\d{3}$/.test(figures) ? digits === 2 : readings.length > 1;
   return isUnclear ? {problem: 'ambiguous_amount'} : {amount};
 }

@@ -1,1 +1,3 @@
-export {}; // SEAM
+export * from './contract';
+export {MAX_ROWS_TO_HEADINGS, knownHeadingCount, type SheetRow} from './headings';
+export * from './planImport';

@@ -1,9 +1,10 @@
 import type {ScreensOf} from '../../navigation/routes';
+import {ExportDataScreen} from './ExportDataScreen';
+import {ImportClientsScreen} from './ImportClientsScreen';
 
 export type TransferRoutes = {ImportClients: undefined; ExportData: undefined};
 
-// SEAM
 export const transferScreens: ScreensOf<TransferRoutes> = {
-  ImportClients: () => null,
-  ExportData: () => null,
+  ImportClients: ImportClientsScreen,
+  ExportData: ExportDataScreen,
 };
