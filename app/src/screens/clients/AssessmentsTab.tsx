@@ -1,11 +1,11 @@
 import {newestFirst, trainsClient, type Bundle} from '@plumbline/core';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Rows} from '../../components/Row';
+import {PagedRows} from '../../components/PagedRows';
 import {EmptyState} from '../../components/States';
 import {useMe} from '../../hooks/me';
 import {useNavigate} from '../../navigation/useNavigate';
@@ -13,13 +13,10 @@ import {AssessmentRow} from '../assessments/components/AssessmentRow';
 import {TrendCard} from '../progress/components/TrendCard';
 import {ClientTab} from './components/ClientTab';
 
-const PAGE = 12;
-
 export function AssessmentsTab({bundle}: {bundle: Bundle}): ReactNode {
   const {t} = useTranslation('clients');
   const navigation = useNavigate();
   const {profile} = useMe();
-  const [shown, setShown] = useState(PAGE);
   const clientId = bundle.client.id;
   const history = [...bundle.assessments].sort(newestFirst);
   return (
@@ -50,18 +47,10 @@ export function AssessmentsTab({bundle}: {bundle: Bundle}): ReactNode {
               />
             )
           }>
-          <Rows>
-            {history.slice(0, shown).map(assessment => (
-              <AssessmentRow key={assessment.id} assessment={assessment} />
-            ))}
-            {history.length > shown && (
-              <Button
-                variant="link"
-                label={t('common:showMore')}
-                onPress={() => setShown(shown + PAGE)}
-              />
-            )}
-          </Rows>
+          <PagedRows
+            items={history}
+            renderRow={assessment => <AssessmentRow key={assessment.id} assessment={assessment} />}
+          />
         </Card>
       )}
     </ClientTab>

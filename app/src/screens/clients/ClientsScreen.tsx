@@ -1,9 +1,11 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {useNavigate} from '../../navigation/useNavigate';
+import {FetchProgress} from '../sync/components/FetchProgress';
 import {ClientFinder} from './components/ClientFinder';
 
 export function ClientsScreen(): ReactNode {
@@ -15,12 +17,21 @@ export function ClientsScreen(): ReactNode {
       scrolls={false}
       title={t('common:tabs.clients')}
       action={
-        <IconButton
-          label={t('new')}
-          icon={UserPlus}
-          onPress={() => navigation.navigate('ClientForm')}
-        />
+        <>
+          <IconButton
+            label={t('deleted.title')}
+            icon={ArchiveRestore}
+            onPress={() => navigation.navigate('RecentlyDeleted')}
+          />
+          <IconButton
+            variant="primary"
+            label={t('new')}
+            icon={UserPlus}
+            onPress={() => navigation.navigate('ClientForm')}
+          />
+        </>
       }>
+      <FetchProgress />
       <ClientFinder onChoose={clientId => navigation.navigate('ClientDetail', {clientId})} />
     </Screen>
   );

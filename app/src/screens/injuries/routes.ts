@@ -1,6 +1,6 @@
 import type {ScreensOf} from '../../navigation/routes';
+import {InjuryFormScreen} from './InjuryFormScreen';
 
-export type InjuriesRoutes = {};
+export type InjuriesRoutes = {InjuryForm: {clientId: string; injuryId?: string}};
 
-// SEAM
-export const injuriesScreens: ScreensOf<InjuriesRoutes> = {};
+export const injuriesScreens: ScreensOf<InjuriesRoutes> = {InjuryForm: InjuryFormScreen};

@@ -1,50 +1,52 @@
-import {
-  lapsesOn,
-  searchTerms,
-  searchTextOf,
-  type Chart,
-  type Client,
-  type Day,
-} from '@plumbline/core';
+import {searchTerms, searchTextOf, type Client, type ClientStatus} from '@plumbline/core';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useMemo, useState, type ReactNode} from 'react';
+import {memo, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../../components/Avatar';
 import {Card} from '../../../components/Card';
 import {CardList} from '../../../components/CardList';
-import {Chip} from '../../../components/Chip';
 import {Row} from '../../../components/Row';
 import {SearchField} from '../../../components/SearchField';
 import {Segmented} from '../../../components/Segmented';
 import {EmptyState} from '../../../components/States';
 import {useCharts} from '../../../hooks/clients';
-import {useFacility, useToday} from '../../../hooks/me';
+import {perRecord} from '../../../lib/perRecord';
 import {useClientFacts} from '../useClientFacts';
+import {useStatusOf} from '../useStatusOf';
 import {NoClients} from './NoClients';
+import {StatusChip} from './StatusChip';
 
 const FILTERS = ['all', 'active', 'lapsed'] as const;
 
-interface Listing {
-  client: Client;
-  searchText: string;
-  lapsesOn: Day;
+const searchTextFor = perRecord(searchTextOf);
+
+interface Props {
+  onChoose: (clientId: string) => void;
 }
 
-function listingOf(chart: Chart, timeZone: string): Listing {
-  return {
-    client: chart.client,
-    searchText: searchTextOf(chart.client),
-    lapsesOn: lapsesOn(chart, timeZone),
-  };
-}
+// A row that survives a keystroke is not drawn again.
+const ClientRow = memo(function ClientRow({
+  client,
+  status,
+  onChoose,
+}: Props & {client: Client; status: ClientStatus}) {
+  return (
+    <Row
+      singleLine
+      leading={<Avatar name={client.name} />}
+      title={client.name}
+      detail={useClientFacts()(client)}
+      trailing={<StatusChip status={status} />}
+      onPress={() => onChoose(client.id)}
+    />
+  );
+});
 
 /** The user's clients under a search box and a filter. */
-export function ClientFinder({onChoose}: {onChoose: (clientId: string) => void}): ReactNode {
+export function ClientFinder({onChoose}: Props): ReactNode {
   const {t} = useTranslation('clients');
   const charts = useCharts();
-  const {timeZone} = useFacility();
-  const today = useToday();
-  const factsOf = useClientFacts();
+  const statusOf = useStatusOf();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
 
@@ -52,18 +54,17 @@ export function ClientFinder({onChoose}: {onChoose: (clientId: string) => void})
   const listings = useMemo(
     () =>
       charts
-        .map(chart => listingOf(chart, timeZone))
+        .map(chart => ({chart, searchText: searchTextFor(chart.client)}))
         .sort((a, b) => (a.searchText < b.searchText ? -1 : 1)),
-    [charts, timeZone],
+    [charts],
   );
   if (charts.length === 0) return <NoClients title={t('empty.title')} />;
 
   const terms = searchTerms(query);
-  const statusOf = (listing: Listing): string => (listing.lapsesOn <= today ? 'lapsed' : 'active');
   const shown = listings.filter(
-    listing =>
-      (filter === 'all' || statusOf(listing) === filter) &&
-      terms.every(term => listing.searchText.includes(term)),
+    ({chart, searchText}) =>
+      terms.every(term => searchText.includes(term)) &&
+      (filter === 'all' || statusOf(chart) === filter),
   );
 
   return (
@@ -79,7 +80,7 @@ export function ClientFinder({onChoose}: {onChoose: (clientId: string) => void})
       </Card>
       <CardList
         items={shown}
-        keyOf={({client}) => client.id}
+        keyOf={({chart}) => chart.client.id}
         empty={
           <EmptyState
             icon={SearchX}
@@ -88,20 +89,8 @@ export function ClientFinder({onChoose}: {onChoose: (clientId: string) => void})
             message={t('noMatch.message')}
           />
         }
-        renderRow={listing => (
-          <Row
-            singleLine
-            leading={<Avatar name={listing.client.name} />}
-            title={listing.client.name}
-            detail={factsOf(listing.client)}
-            trailing={
-              <Chip
-                label={t(`status.${statusOf(listing)}`)}
-                tone={statusOf(listing) === 'active' ? 'good' : 'neutral'}
-              />
-            }
-            onPress={() => onChoose(listing.client.id)}
-          />
+        renderRow={({chart}) => (
+          <ClientRow client={chart.client} status={statusOf(chart)} onChoose={onChoose} />
         )}
       />
     </>

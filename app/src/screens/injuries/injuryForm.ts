@@ -1,0 +1,42 @@
+import {
+  checkInput,
+  checkNotInFuture,
+  injuryProblems,
+  newInjurySchema,
+  type Checked,
+  type Day,
+  type Injury,
+  type NewFields,
+  type Region,
+  type Side,
+} from '@plumbline/core';
+
+export interface InjuryFormValues {
+  region: Region | '';
+  side: Side;
+  onset: string;
+  recovered: string;
+  notes: string;
+}
+
+export function injuryFormValues(injury: Injury | undefined, today: Day): InjuryFormValues {
+  return {
+    region: injury?.region ?? '',
+    side: injury?.side ?? 'none',
+    onset: injury?.onset ?? today,
+    recovered: injury?.recovered ?? '',
+    notes: injury?.notes ?? '',
+  };
+}
+
+export function checkInjuryForm(
+  values: InjuryFormValues,
+  today: Day,
+): Checked<NewFields<'injuries'>> {
+  const checked = checkInput(newInjurySchema.check(checkNotInFuture(today, 'onset', 'recovered')), {
+    ...values,
+    recovered: values.recovered || null,
+  });
+  const problems = checked.problems ?? injuryProblems(checked.value);
+  return Object.keys(problems).length > 0 ? {problems} : checked;
+}
