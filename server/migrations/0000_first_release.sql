@@ -183,6 +183,7 @@ CREATE TABLE "media" (
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
 	"duration_ms" integer,
+	"page" integer,
 	"created_at" timestamp with time zone NOT NULL,
 	"storage_path" text NOT NULL,
 	"uploaded" boolean NOT NULL
@@ -203,7 +204,8 @@ CREATE TABLE "programs" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"client_id" uuid NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	"items" jsonb NOT NULL
+	"items" jsonb NOT NULL,
+	"declined" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "reviews" (
