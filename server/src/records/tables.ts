@@ -203,6 +203,7 @@ export const media = pgTable(
     width: integer().notNull(),
     height: integer().notNull(),
     durationMs: integer(),
+    page: integer(),
     createdAt: instant().notNull(),
     storagePath: text().notNull(),
     uploaded: boolean().notNull(),
@@ -219,6 +220,7 @@ export const programs = pgTable(
     ...underClient,
     createdAt: instant().notNull(),
     items: jsonb().$type<core.ProgramItem[]>().notNull(),
+    declined: jsonb().$type<string[]>().notNull(),
   },
   table => [index('programs_client').on(table.clientId)],
 );
