@@ -1,3 +1,11 @@
+export {createAngleEngine, type AngleEngine} from './engine/angleEngine';
+export type {JointReading} from './engine/jointAngle';
+export * from './engine/meter';
+export {evenAcceleration, type MotionSample, type MotionVector} from './engine/samples';
+export * from './entry';
 export * from './grading';
+export * from './history';
 export * from './movements';
+export * from './poses';
 export * from './rules';
+export * from './sets';

@@ -19,6 +19,7 @@ const TABLE = {
   'shoulder.internal_rotation': [70, 'sided', 'single'],
   'shoulder.external_rotation': [90, 'sided', 'single'],
   'shoulder.horizontal_adduction': [135, 'sided', 'single'],
+  'shoulder.horizontal_abduction': [45, 'sided', 'single'],
   'elbow.flexion': [150, 'sided', 'across_joint'],
   'elbow.extension': [0, 'sided', 'across_joint'],
   'elbow.pronation': [80, 'sided', 'single'],

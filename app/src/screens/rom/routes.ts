@@ -1,6 +1,6 @@
 import type {CaptureParams, ScreensOf} from '../../navigation/routes';
+import {RomMeasureScreen} from './RomMeasureScreen';
 
 export type RomRoutes = {RomMeasure: CaptureParams};
 
-// SEAM
-export const romScreens: ScreensOf<RomRoutes> = {RomMeasure: () => null};
+export const romScreens: ScreensOf<RomRoutes> = {RomMeasure: RomMeasureScreen};

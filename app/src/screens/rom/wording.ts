@@ -3,6 +3,7 @@ import {
   parseRomKey,
   romPercent,
   romVerdict,
+  type Day,
   type FindingDraft,
   type RomMovement,
   type RomVerdict,
@@ -12,26 +13,23 @@ import {lowerFirst, upperFirst} from 'es-toolkit';
 import type {Tone} from '../../themes/tones';
 import type {AreaWording, FindingWords, Voice} from '../analysis/areaWording';
 
-/** Angles read the same in either system of units. */
-export type RomVoice = Pick<Voice, 't' | 'format'>;
-
 export function verdictTone(verdict: RomVerdict | null): Tone {
   return verdict === 'normal' ? 'good' : (verdict ?? 'neutral');
 }
 
 /** "right shoulder flexion", to go inside a sentence. */
-function phraseOf(movementKey: string, side: Side, {t}: RomVoice): string {
+function phraseOf(movementKey: string, side: Side, {t}: Voice): string {
   const name = lowerFirst(t(`rom:movements.${movementKey}.name`));
   return side === 'L' || side === 'R' ? t(`rom:onSide.${side}`, {name}) : name;
 }
 
 /** "Right shoulder flexion" */
-export function sidedName(movementKey: string, side: Side, voice: RomVoice): string {
+export function sidedName(movementKey: string, side: Side, voice: Voice): string {
   return upperFirst(phraseOf(movementKey, side, voice));
 }
 
 /** "132°", or with its sign where the value may be short of straight or past it. */
-export function angleWords({rule}: RomMovement, value: number, {format}: RomVoice): string {
+export function angleWords({rule}: RomMovement, value: number, {format}: Voice): string {
   return `${rule === 'deficit' ? format.change(value) : format.number(value)}°`;
 }
 
@@ -40,12 +38,12 @@ export function normWords({normal}: RomMovement): string | undefined {
   return normal === 0 ? '0°' : `0–${normal}°`;
 }
 
-function verdictName(verdict: RomVerdict, {t}: RomVoice): string {
+export function verdictName(verdict: RomVerdict, {t}: Voice): string {
   return t(verdict === 'normal' ? 'rom:normal' : `common:severity.${verdict}`);
 }
 
 /** "73 % of normal", "12° short of straight" */
-function standingWords(normal: number, value: number, {t, format}: RomVoice): string {
+function standingWords(normal: number, value: number, {t, format}: Voice): string {
   if (normal > 0) return t('rom:percentOfNormal', {percent: romPercent(value, normal)});
   if (value === 0) return t('rom:straight.exactly');
   const degrees = format.number(Math.abs(value));
@@ -56,7 +54,7 @@ function standingWords(normal: number, value: number, {t, format}: RomVoice): st
 export function verdictChip(
   movement: RomMovement,
   value: number,
-  voice: RomVoice,
+  voice: Voice,
 ): {label: string; tone: Tone} {
   const verdict = romVerdict(movement, value);
   const label =
@@ -66,7 +64,17 @@ export function verdictChip(
   return {label, tone: verdictTone(verdict)};
 }
 
-function detailOf(kind: string, {side, figures}: FindingDraft, {t, format}: RomVoice): string {
+const isWithinError = (difference: number): boolean => Math.abs(difference) <= ROM_MEASURING_ERROR;
+
+/** "+14° since 26 Nov" */
+export function changeSince(difference: number, since: Day, {t, format}: Voice): string {
+  const day = format.day(since);
+  return isWithinError(difference)
+    ? t('rom:bars.unchanged', {day})
+    : t('rom:bars.changed', {change: format.change(difference), day});
+}
+
+function detailOf(kind: string, {side, figures}: FindingDraft, {t, format}: Voice): string {
   const size = (name: string): string => format.number(Math.abs(Number(figures[name])));
   const limit = size('limit');
   if (kind === 'asymmetry')
@@ -79,7 +87,7 @@ function detailOf(kind: string, {side, figures}: FindingDraft, {t, format}: RomV
   return figures.painful ? `${detail} · ${t('rom:findings.painful')}` : detail;
 }
 
-export function romFindingWords(finding: FindingDraft, voice: RomVoice): FindingWords {
+export function romFindingWords(finding: FindingDraft, voice: Voice): FindingWords {
   const {t} = voice;
   const [, kind = '', ...movementParts] = finding.code.split('.');
   const movementKey = movementParts.join('.');
@@ -100,9 +108,7 @@ export const romWording: AreaWording = {
     const {t, format} = voice;
     const movement = parseRomKey(key)?.movement;
     const change = (difference: number): string =>
-      Math.abs(difference) <= ROM_MEASURING_ERROR
-        ? t('rom:withinError')
-        : `${format.change(difference)}°`;
+      isWithinError(difference) ? t('rom:withinError') : `${format.change(difference)}°`;
     // A newer version of the app may have stored a movement that this one does not know.
     if (!movement)
       return {name: t('rom:title'), value: `${format.number(value)}°`, change, inUserUnits: Number};

@@ -1,7 +1,9 @@
-import type {Bundle, Subject} from '@plumbline/core';
-import type {ReactNode} from 'react';
+import {romHistoryBefore, type Bundle, type Subject} from '@plumbline/core';
+import {useMemo, type ReactNode} from 'react';
+import {RomBars} from './RomBars';
 
-// SEAM
-export function RomResults(_: {bundle: Bundle; subject: Subject}): ReactNode {
-  return null;
+export function RomResults({bundle, subject}: {bundle: Bundle; subject: Subject}): ReactNode {
+  const {assessment, body} = subject;
+  const history = useMemo(() => romHistoryBefore(bundle, assessment), [bundle, assessment]);
+  return <RomBars values={body.measurements} history={history} />;
 }
