@@ -1,5 +1,5 @@
 export * from './batteries';
-export * from './entry';
+export {readTypedScore, type TypedScore} from './entry';
 export {
   fitnessLevel,
   fitnessNorms,
@@ -10,7 +10,9 @@ export {
   type FitnessTaker,
 } from './grade';
 export type {FitnessNorm} from './norms';
+export * from './poses';
 export * from './rules';
 export * from './scale';
 export * from './seniorFlags';
 export {NORM_SEXES} from './tables/normTable';
+export * from './timing';

@@ -21,7 +21,8 @@ const IMPERIAL: Partial<Record<ScoreUnit, ScoreUnit>> = {cm: 'in', kg: 'lb', m: 
 export const REACH_BOX_TOES = [0, 23, 26] as const;
 
 // Keeps every digit of an exact conversion, so that nothing drifts, and drops only binary noise.
-const exact = (value: number): number => round(value, 9) || 0;
+// Adding 0 turns -0 into 0.
+const exact = (value: number): number => round(value, 9) + 0;
 
 /** Turns what a tape, a dial or a table reads into a stored score, and back. */
 export interface ScoreScale {

@@ -1,21 +1,37 @@
 import {analyse} from '../analysis/runRules';
 import {subjectOf} from '../analysis/ruleSet';
-import {newestFirst, type Assessment, type Bundle, type Measurement} from '../records';
+import {newestFirst, type Assessment, type Bundle, type Measurement, type Side} from '../records';
 
 export interface DatedMeasurement extends Measurement {
   assessment: Assessment;
+  /** Names what was measured, whichever the side. */
+  measure: string;
+  side: Side;
 }
 
-/** Runs the rules afresh, since a draft holds neither norms nor the figures derived from landmarks. */
+export function oldestFirst(assessments: Assessment[]): Assessment[] {
+  return [...assessments].sort((a, b) => newestFirst(b, a));
+}
+
+function dated(measurement: Measurement, assessment: Assessment): DatedMeasurement {
+  const [name, ownSide] = measurement.key.split(/\.(?=[LR]$)/);
+  const side = ownSide ?? assessment.side;
+  return {
+    ...measurement,
+    assessment,
+    measure: [assessment.type, assessment.dynamicTest, name].join(),
+    side: side === 'L' || side === 'R' ? side : 'none',
+  };
+}
+
+/**
+ * Oldest first. The rules are run afresh, since a draft holds neither norms nor the figures that
+ * come from landmarks.
+ */
 export function datedMeasurements(bundle: Bundle, assessments: Assessment[]): DatedMeasurement[] {
-  return [...assessments]
-    .sort((a, b) => newestFirst(b, a))
-    .flatMap(assessment =>
-      analyse(subjectOf(bundle, assessment)).measurements.map(measurement => ({
-        ...measurement,
-        assessment,
-      })),
-    );
+  return oldestFirst(assessments).flatMap(assessment =>
+    analyse(subjectOf(bundle, assessment)).measurements.map(figure => dated(figure, assessment)),
+  );
 }
 
 /** By measurement key, the latest value from before this assessment. */

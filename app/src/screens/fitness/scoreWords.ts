@@ -16,6 +16,8 @@ export function gradeVerdict(grade: Grade, {t}: Voice): {label: string; tone: To
 
 /** One test's stored scores, in the user's units and language. */
 export interface ScoreWords {
+  /** "stands", "lb" */
+  unit: string;
   /** "8 stands", "61 lb" */
   score: (stored: number) => string;
   /** The worst reading that is as good as this limit. */
@@ -31,6 +33,7 @@ export function scoreWords(test: FitnessTest, {t, format, units}: Voice, zeroAt 
     t(`fitness:amounts.${unit === 'count' ? test : unit}`, {figure, count: Math.abs(count)});
   const plain = (reading: number): string => amount(format.number(reading), reading);
   return {
+    unit: amount('', 0).trim(),
     score: stored => plain(toReading(stored)),
     limit: stored =>
       plain(toReading(stored, FITNESS_TESTS[test].direction > 0 ? Math.ceil : Math.floor)),

@@ -1,6 +1,6 @@
 import type {ScreensOf} from '../../navigation/routes';
+import {CompareScreen} from './CompareScreen';
 
 export type ProgressRoutes = {Compare: {clientId: string}};
 
-// SEAM
-export const progressScreens: ScreensOf<ProgressRoutes> = {Compare: () => null};
+export const progressScreens: ScreensOf<ProgressRoutes> = {Compare: CompareScreen};
