@@ -9,6 +9,7 @@ import {
   type Assessment,
   type Bundle,
 } from '../records';
+import {specialTestsDone} from '../special/history';
 import {referralOf} from '../special/rules';
 import {assessmentFindings, worstFindingsFirst, type ReviewedFinding} from './reviewedFindings';
 import {subjectOf} from './ruleSet';
@@ -77,12 +78,10 @@ export function heldRegions(bundle: Bundle): Set<Area> {
 /** The regions where a test or a movement hurt the last time that it was done. */
 export function painfulRegions(bundle: Bundle): Set<Area> {
   const readings = [...bundle.assessments].sort(newestFirst).flatMap(({id}) => {
-    const {specialTests, measurements} = bodyOf(bundle, id);
+    const body = bodyOf(bundle, id);
     return [
-      ...specialTests
-        .filter(({result}) => result !== 'not_done')
-        .map(({key, pain}) => ({key: `${key}/test`, painful: pain > 0})),
-      ...measurements,
+      ...specialTestsDone(body).map(({key, pain}) => ({key: `${key}/test`, painful: pain > 0})),
+      ...body.measurements,
     ];
   });
   const hurting = uniqBy(readings, ({key}) => key).filter(({painful}) => painful);

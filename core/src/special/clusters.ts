@@ -64,7 +64,8 @@ export interface ClusterTally {
   positive: number;
   negative: number;
   notDone: number;
-  isMet: boolean;
+  /** `open` while the tests not done could still meet it: not done is not negative. */
+  verdict: 'met' | 'open' | 'notMet';
 }
 
 /** A test without a side counts for either side. */
@@ -83,16 +84,18 @@ export function tallyClusters(results: readonly SpecialTestResult[]): ClusterTal
     );
     const tested = uniq(done.map(({side}) => side)).filter(side => side !== 'none');
     const sides: Side[] = tested.length > 0 ? tested.sort() : ['none'];
-    return sides.map(side => {
+    return sides.map((side): ClusterTally => {
       const counted = done.filter(result => countsToward(result, {cluster, side}));
       const positive = counted.filter(({result}) => result === 'pos').length;
+      const notDone = cluster.tests.length - counted.length;
+      const unmet = positive + notDone >= cluster.threshold ? 'open' : 'notMet';
       return {
         cluster,
         side,
         positive,
         negative: counted.length - positive,
-        notDone: cluster.tests.length - counted.length,
-        isMet: positive >= cluster.threshold,
+        notDone,
+        verdict: positive >= cluster.threshold ? 'met' : unmet,
       };
     });
   }).filter(({positive}) => positive > 0);

@@ -1,3 +1,4 @@
 export * from './clusters';
+export * from './history';
 export * from './rules';
 export * from './tests';

@@ -1,6 +1,8 @@
-import type {FindingDraft, RuleSet} from '../analysis/ruleSet';
-import type {FieldProblems, RuleFinding, Severity, SpecialTestResult} from '../records';
+import type {FindingDraft, RuleSet, Subject} from '../analysis/ruleSet';
+import type {FieldProblems, RuleFinding, Severity, Side, SpecialTestResult} from '../records';
+import type {PutChange} from '../sync/change';
 import {countsToward, tallyClusters} from './clusters';
+import {specialTestsDone} from './history';
 import {
   sidesOfSpecialTest,
   specialCodeOf,
@@ -16,6 +18,8 @@ export type ReferralState = ReferralUrgency | 'unanswered' | 'none';
 export function referralOf({figures}: Pick<RuleFinding, 'figures'>): ReferralState {
   return (figures.referral ?? 'none') as ReferralState;
 }
+
+export const MAX_PAIN = 10;
 
 export function severityOfPain(pain: number): Severity {
   if (pain >= 7) return 'severe';
@@ -37,7 +41,9 @@ function problemsWith({key, testName, region, side}: SpecialTestResult): FieldPr
 }
 
 function findingsOf(results: SpecialTestResult[]): FindingDraft[] {
-  const referring = tallyClusters(results).filter(({cluster, isMet}) => isMet && cluster.refers);
+  const referring = tallyClusters(results).filter(
+    ({cluster, verdict}) => verdict === 'met' && cluster.refers,
+  );
   return results.flatMap(result => {
     const code = specialCodeOf(result.testName);
     const test = specialTestOfCode(code);
@@ -59,7 +65,7 @@ function findingsOf(results: SpecialTestResult[]): FindingDraft[] {
 export const specialRules: RuleSet = {
   accepts: {specialTests: problemsWith},
   evaluate: ({body}) => {
-    const done = body.specialTests.filter(({result}) => result !== 'not_done');
+    const done = specialTestsDone(body);
     return {
       findings: findingsOf(done),
       measurements: [],
@@ -67,3 +73,22 @@ export const specialRules: RuleSet = {
     };
   },
 };
+
+export type SpecialResultEdit = Partial<Pick<SpecialTestResult, 'result' | 'pain' | 'refers'>>;
+
+/** The write that changes part of one result and keeps the rest. */
+export function specialResultChange(
+  {assessment, body}: Subject,
+  test: SpecialTest,
+  side: Side,
+  edit: SpecialResultEdit,
+): PutChange {
+  const key = specialResultKey(test.key, side);
+  const {
+    result = 'not_done',
+    pain,
+    refers,
+  } = body.specialTests.find(other => other.key === key) ?? {};
+  const value = {region: test.region, testName: test.key, side, result, pain, refers, ...edit};
+  return {op: 'put', kind: 'specialTests', assessmentId: assessment.id, key, value};
+}

@@ -1,6 +1,22 @@
 import type {ScreensOf} from '../../navigation/routes';
+import {ClearanceScreen} from './ClearanceScreen';
+import {FindingFormScreen} from './FindingFormScreen';
+import {SummaryScreen} from './SummaryScreen';
 
-export type AnalysisRoutes = {Summary: {clientId: string; assessmentId: string}};
+interface AssessmentParams {
+  clientId: string;
+  assessmentId: string;
+}
 
-// SEAM
-export const analysisScreens: ScreensOf<AnalysisRoutes> = {Summary: () => null};
+export type AnalysisRoutes = {
+  Summary: AssessmentParams;
+  /** Without a finding it adds one of the trainer's own. */
+  FindingForm: AssessmentParams & {findingId?: string};
+  Clearance: AssessmentParams & {findingId: string};
+};
+
+export const analysisScreens: ScreensOf<AnalysisRoutes> = {
+  Summary: SummaryScreen,
+  FindingForm: FindingFormScreen,
+  Clearance: ClearanceScreen,
+};

@@ -1,6 +1,6 @@
 import type {CaptureParams, ScreensOf} from '../../navigation/routes';
+import {SpecialTestsScreen} from './SpecialTestsScreen';
 
 export type SpecialRoutes = {SpecialTests: CaptureParams};
 
-// SEAM
-export const specialScreens: ScreensOf<SpecialRoutes> = {SpecialTests: () => null};
+export const specialScreens: ScreensOf<SpecialRoutes> = {SpecialTests: SpecialTestsScreen};

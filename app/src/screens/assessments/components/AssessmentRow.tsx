@@ -1,12 +1,25 @@
-import {bodyOf, type Assessment, type AssessmentStatus} from '@plumbline/core';
+import {
+  assessmentFindings,
+  subjectOf,
+  trainsClient,
+  type Assessment,
+  type AssessmentStatus,
+  type Bundle,
+} from '@plumbline/core';
+import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Pressable} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {Row} from '../../../components/Row';
+import {useSendToAnalysis} from '../../../hooks/analysis';
 import {useBundle} from '../../../hooks/clients';
+import {useMe} from '../../../hooks/me';
+import {useUploadProgress} from '../../../hooks/media';
 import {useFormat} from '../../../hooks/useFormat';
 import {useNavigate} from '../../../navigation/useNavigate';
 import type {Tone} from '../../../themes/tones';
+import {assessmentContents, assessmentName} from '../assessmentWords';
 import {KINDS, kindOf} from '../kinds';
 
 const STATUS_TONES: Record<AssessmentStatus, Tone> = {
@@ -16,6 +29,40 @@ const STATUS_TONES: Record<AssessmentStatus, Tone> = {
   failed: 'severe',
 };
 
+function StatusChip({assessment: {status}}: {assessment: Assessment}): ReactNode {
+  const {t} = useTranslation('assessments');
+  return <Chip label={t(`status.${status}`)} tone={STATUS_TONES[status]} />;
+}
+
+function UploadOrStatus({bundle, assessment}: {bundle: Bundle; assessment: Assessment}): ReactNode {
+  const {t} = useTranslation('media');
+  const progress = useUploadProgress(bundle, assessment.id);
+  return progress ? (
+    <Chip label={t('uploading', progress)} tone="accent" />
+  ) : (
+    <StatusChip assessment={assessment} />
+  );
+}
+
+function RetryChip({assessment}: {assessment: Assessment}): ReactNode {
+  const {t} = useTranslation('assessments');
+  const retry = useSendToAnalysis(assessment);
+  return (
+    <Pressable
+      role="button"
+      onPress={() => void retry()}
+      className="min-h-[44px] justify-center active:opacity-70">
+      <Chip label={t('failedRetry')} tone="severe" />
+    </Pressable>
+  );
+}
+
+function outcomeOf(bundle: Bundle, assessment: Assessment, t: TFunction): string {
+  if (assessment.status === 'draft') return assessmentContents(subjectOf(bundle, assessment), t);
+  const count = assessmentFindings(bundle, assessment).filter(({dismissed}) => !dismissed).length;
+  return t('assessments:findingCount', {count});
+}
+
 /** Leads with the client's name where one is given, and otherwise with the kind of assessment. */
 export function AssessmentRow({
   assessment,
@@ -24,23 +71,28 @@ export function AssessmentRow({
   assessment: Assessment;
   clientName?: string;
 }): ReactNode {
-  const {t} = useTranslation('assessments');
+  const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigate();
+  const {profile} = useMe();
   const {id, clientId, type, status, date} = assessment;
   const {data: bundle} = useBundle(clientId);
-  const outcome =
-    bundle &&
-    status !== 'draft' &&
-    t('findingCount', {count: bodyOf(bundle, id).ruleFindings.length});
+  const name = assessmentName(assessment, t);
+  const canRetry = status === 'failed' && bundle && trainsClient(profile, bundle.client);
+  const chip = bundle ? (
+    <UploadOrStatus bundle={bundle} assessment={assessment} />
+  ) : (
+    <StatusChip assessment={assessment} />
+  );
   return (
     <Row
       icon={KINDS[kindOf(type)].icon}
-      title={clientName ?? t(`types.${type}`)}
-      detail={[clientName ? t(`types.${type}`) : format.day(date), outcome]
+      title={clientName ?? name}
+      detail={[clientName ? name : format.day(date), bundle && outcomeOf(bundle, assessment, t)]
         .filter(Boolean)
         .join(' · ')}
-      trailing={<Chip label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
+      trailing={!canRetry && chip}
+      controls={canRetry && <RetryChip assessment={assessment} />}
       onPress={() => navigation.navigate('Summary', {clientId, assessmentId: id})}
     />
   );

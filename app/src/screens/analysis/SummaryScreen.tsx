@@ -1,0 +1,113 @@
+import {
+  analyse,
+  assessmentFindings,
+  isFitnessBattery,
+  mayEditAssessment,
+  subjectOf,
+  type Assessment,
+  type Bundle,
+  type Subject,
+} from '@plumbline/core';
+import {partition} from 'es-toolkit';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type {ComponentType, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../components/Button';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useMe} from '../../hooks/me';
+import type {ScreenProps} from '../../navigation/routes';
+import {useNavigate} from '../../navigation/useNavigate';
+import {KINDS, kindOf} from '../assessments/kinds';
+import {DynamicResults} from '../dynamic/components/DynamicResults';
+import {FitnessResults} from '../fitness/components/FitnessResults';
+import {PostureResults} from '../posture/components/PostureResults';
+import {RomResults} from '../rom/components/RomResults';
+import {SpecialResults} from '../special/components/SpecialResults';
+import {FindingList} from './components/FindingList';
+import {FindingsMap} from './components/FindingsMap';
+import {ManageCard} from './components/ManageCard';
+import {Referrals} from './components/Referrals';
+import {SuggestionCard} from './components/SuggestionCard';
+import {SummaryDock} from './components/SummaryDock';
+import {SummaryHeader} from './components/SummaryHeader';
+import {WithAssessment} from './components/WithAssessment';
+import {useChanges} from './useChanges';
+
+const RESULTS: Record<keyof typeof KINDS, ComponentType<{bundle: Bundle; subject: Subject}>> = {
+  posture: PostureResults,
+  dynamic: DynamicResults,
+  fitness: FitnessResults,
+  rom: RomResults,
+  special: SpecialResults,
+};
+
+function Summary({bundle, assessment}: {bundle: Bundle; assessment: Assessment}): ReactNode {
+  const {t} = useTranslation('analysis');
+  const navigation = useNavigate();
+  const place = {bundle, changeOf: useChanges(bundle)};
+  const mayEdit = mayEditAssessment(useMe().profile, bundle.client, assessment);
+  const {id: assessmentId, clientId, type, status} = assessment;
+  const subject = subjectOf(bundle, assessment);
+  const [dismissed, standing] = partition(
+    assessmentFindings(bundle, assessment),
+    finding => finding.dismissed,
+  );
+  const [holding, others] = partition(standing, ({hold}) => hold !== null);
+  const hasPlaces = !isFitnessBattery(type) || standing.some(({region}) => region !== 'general');
+  const Results = RESULTS[kindOf(type)];
+
+  const edit = mayEdit
+    ? () => navigation.navigate(KINDS[kindOf(type)].route, {clientId, assessmentId})
+    : undefined;
+  const openProgram = (): void =>
+    navigation.navigate('ClientDetail', {clientId, screen: 'Program'});
+
+  function whyEmpty(): string {
+    if (standing.length + dismissed.length > 0) return t('lists.nothingElse');
+    return t(analyse(subject).topics.length > 0 ? 'lists.nothingFound' : 'lists.nothingAssessed');
+  }
+
+  return (
+    <Screen
+      title={t('summary')}
+      action={
+        edit &&
+        status !== 'draft' && <IconButton icon={Pencil} label={t('editResults')} onPress={edit} />
+      }
+      dock={
+        <SummaryDock
+          bundle={bundle}
+          assessment={assessment}
+          onEdit={edit}
+          onOpenProgram={openProgram}
+        />
+      }>
+      <SummaryHeader bundle={bundle} subject={subject} />
+      <Referrals findings={holding} {...place} />
+      {hasPlaces && <FindingsMap current={standing} />}
+      <FindingList
+        title={t('lists.findings')}
+        findings={others}
+        whenEmpty={whyEmpty()}
+        addTo={mayEdit ? assessmentId : undefined}
+        {...place}
+      />
+      {status !== 'draft' && <SuggestionCard bundle={bundle} onOpen={openProgram} />}
+      <FindingList title={t('lists.dismissed')} findings={dismissed} {...place} />
+      <Results bundle={bundle} subject={subject} />
+      {mayEdit && <ManageCard subject={subject} />}
+      <Text variant="caption" colour="ink" className="py-1 text-center">
+        {t('common:screeningOnly')}
+      </Text>
+    </Screen>
+  );
+}
+
+export function SummaryScreen({route}: ScreenProps<'Summary'>): ReactNode {
+  return (
+    <WithAssessment {...route.params}>
+      {(bundle, assessment) => <Summary bundle={bundle} assessment={assessment} />}
+    </WithAssessment>
+  );
+}

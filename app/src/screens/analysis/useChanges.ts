@@ -1,0 +1,48 @@
+import {
+  analyse,
+  findOrRefuse,
+  previousMeasurements,
+  subjectOf,
+  type Bundle,
+  type Finding,
+} from '@plumbline/core';
+import {memoize, upperFirst} from 'es-toolkit';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {TextColour} from '../../components/Text';
+import {useFormat} from '../../hooks/useFormat';
+import {useWording} from './useWording';
+
+export type ChangeOf = (finding: Finding) => {words: string; colour: TextColour} | null;
+
+/** How the figure behind a finding has moved since it was last measured: "+14° since 26 Nov". */
+export function useChanges(bundle: Bundle): ChangeOf {
+  const {t} = useTranslation('analysis');
+  const format = useFormat();
+  const wording = useWording();
+  const figuresOf = useMemo(
+    () =>
+      memoize((assessmentId: string) => {
+        const assessment = findOrRefuse(bundle.assessments, assessmentId);
+        const {measurements} = analyse(subjectOf(bundle, assessment));
+        return {
+          type: assessment.type,
+          measurements,
+          previous: previousMeasurements(bundle, assessment),
+        };
+      }),
+    [bundle],
+  );
+
+  return finding => {
+    if (finding.source !== 'rule') return null;
+    const {type, measurements, previous} = figuresOf(finding.assessmentId);
+    const now = measurements.find(({key}) => key === finding.topic || key === finding.figures.test);
+    const before = now && previous.get(now.key);
+    if (!before) return null;
+    const date = format.day(before.assessment.date);
+    if (now.value === before.value) return {words: t('finding.unchanged', {date}), colour: 'soft'};
+    const change = wording.measurement(type, now).change(now.value - before.value);
+    return {words: upperFirst(t('finding.change', {change, date})), colour: 'soft'};
+  };
+}
