@@ -1,5 +1,4 @@
 import {useQuery} from '@tanstack/react-query';
-import {useSyncExternalStore} from 'react';
 import {useSession} from '../session/contexts';
 import {deviceKeys} from '../session/queryCache';
 import type {SyncStatus} from '../sync/engine';
@@ -20,9 +19,4 @@ export function useAwaitsFirstClients(): boolean {
   return useSyncStatus(
     ({hasIndex, progress}) => !hasIndex || (progress !== null && progress.done < progress.total),
   );
-}
-
-export function useUnsentFileCount(): number {
-  const {media} = useSession();
-  return useSyncExternalStore(media.subscribe, media.unsentCount);
 }

@@ -61,6 +61,7 @@ export async function openQueryCache(
   const [stopPersisting, restored] = persistQueryClient({
     queryClient,
     maxAge: Infinity,
+    hydrateOptions: {defaultOptions: {queries: {gcTime: KEPT_OFFLINE.gcTime}}},
     buster: String(STORE_FORMAT),
     dehydrateOptions: {
       shouldDehydrateQuery: ({meta, state}) =>

@@ -1,3 +1,4 @@
+import {partition} from 'es-toolkit';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -5,7 +6,8 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
 import type {IconShape} from '../../components/Icon';
-import {useAwaitsFirstClients, useSyncStatus, useUnsentFileCount} from '../../hooks/sync';
+import {useUnsentFiles} from '../../hooks/media';
+import {useAwaitsFirstClients, useSyncStatus} from '../../hooks/sync';
 import type {Tone} from '../../themes/tones';
 
 const LOOKS = {
@@ -26,15 +28,18 @@ export function useSyncHeadline(): {
   tone: Tone;
 } {
   const {t} = useTranslation('sync');
-  const files = useUnsentFileCount();
+  const [refusedFiles, waitingFiles] = partition(useUnsentFiles(), ({refusal}) => Boolean(refusal));
   const fetching = useAwaitsFirstClients();
-  const {online, trouble, refused, writes} = useSyncStatus(({online, trouble, outbox}) => ({
-    online,
-    trouble,
-    refused: outbox.filter(({state}) => state === 'refused').length,
-    writes: outbox.filter(({state}) => state !== 'refused').length,
-  }));
-  const waiting = writes + files;
+  const {online, trouble, refusedWrites, waitingWrites} = useSyncStatus(
+    ({online, trouble, outbox}) => ({
+      online,
+      trouble,
+      refusedWrites: outbox.filter(({state}) => state === 'refused').length,
+      waitingWrites: outbox.filter(({state}) => state !== 'refused').length,
+    }),
+  );
+  const refused = refusedWrites + refusedFiles.length;
+  const waiting = waitingWrites + waitingFiles.length;
 
   function situation(): keyof typeof LOOKS {
     if (refused > 0) return 'refused';
