@@ -1,4 +1,5 @@
 export {straightened, type PicturePoint, type PictureSize} from './geometry';
+export * from './level';
 export * from './overlay';
 export {
   NO_MARKUP,

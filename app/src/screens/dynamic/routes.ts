@@ -1,6 +1,6 @@
 import type {CaptureParams, ScreensOf} from '../../navigation/routes';
+import {DynamicCaptureScreen} from './DynamicCaptureScreen';
 
 export type DynamicRoutes = {DynamicCapture: CaptureParams};
 
-// SEAM
-export const dynamicScreens: ScreensOf<DynamicRoutes> = {DynamicCapture: () => null};
+export const dynamicScreens: ScreensOf<DynamicRoutes> = {DynamicCapture: DynamicCaptureScreen};

@@ -1,6 +1,6 @@
 import type {CaptureParams, ScreensOf} from '../../navigation/routes';
+import {PostureCaptureScreen} from './PostureCaptureScreen';
 
 export type PostureRoutes = {PostureCapture: CaptureParams};
 
-// SEAM
-export const postureScreens: ScreensOf<PostureRoutes> = {PostureCapture: () => null};
+export const postureScreens: ScreensOf<PostureRoutes> = {PostureCapture: PostureCaptureScreen};
