@@ -1,4 +1,4 @@
-import {ADULT_AGE, ageOn, daySchema, sexSchema, type Chart, type Client} from '@plumbline/core';
+import {ADULT_AGE, ageOn, daySchema, sexSchema, type Client} from '@plumbline/core';
 import {omit} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,16 +22,16 @@ import {usePaperChartEdit} from '../media/usePaperChartEdit';
 import {checkClientForm, formValuesOf} from './clientForm';
 import {NamesakeNotice} from './components/NamesakeNotice';
 
-function ClientForm({chart}: {chart?: Chart}): ReactNode {
+function ClientForm({client}: {client?: Client}): ReactNode {
   const {t} = useTranslation('clients');
   const navigation = useNavigate();
   const save = useSave();
   const today = useToday();
-  const [opened] = useState(chart?.client);
+  const [opened] = useState(client);
   const [id] = useState(() => opened?.id ?? newId());
   // A new client is saved before their photos, so the form may still be open once they exist.
   const [lastSaved, setLastSaved] = useState<Partial<Client> | undefined>(opened);
-  const paperChart = usePaperChartEdit(id, chart);
+  const paperChart = usePaperChartEdit(id);
 
   const form = useForm({
     initialValues: formValuesOf(opened, today),
@@ -127,7 +127,7 @@ export function ClientFormScreen({route}: ScreenProps<'ClientForm'>): ReactNode 
   if (!route.params) return <ClientForm />;
   return (
     <WithClient clientId={route.params.clientId}>
-      {bundle => <ClientForm chart={bundle} />}
+      {({client}) => <ClientForm client={client} />}
     </WithClient>
   );
 }

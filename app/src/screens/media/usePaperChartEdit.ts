@@ -1,9 +1,9 @@
-import {mediaUnder, type Change, type Chart} from '@plumbline/core';
+import {mediaUnder, type Change} from '@plumbline/core';
 import {without} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/toast';
-import {useSave} from '../../hooks/clients';
+import {useBundle, useSave} from '../../hooks/clients';
 import {useAddMedia} from '../../hooks/media';
 import type {CapturedFile} from '../../native/files/parts';
 import {isCaptured, viewableKey, type Viewable} from './viewable';
@@ -20,8 +20,9 @@ export interface PaperChartEdit {
   save: () => Promise<boolean>;
 }
 
-export function usePaperChartEdit(clientId: string, chart: Chart | undefined): PaperChartEdit {
+export function usePaperChartEdit(clientId: string): PaperChartEdit {
   const {t} = useTranslation('media');
+  const chart = useBundle(clientId).data;
   const saveChanges = useSave();
   const addMedia = useAddMedia();
   const [added, setAdded] = useState<CapturedFile[]>([]);
