@@ -4,6 +4,7 @@ import {
   type ExerciseLoad,
   type FacilityExercise,
   type LibraryExercise,
+  type Program,
   type ProgramItem,
 } from '@plumbline/core';
 import {compact, uniq} from 'es-toolkit';
@@ -54,6 +55,11 @@ export function findExercise(
   return own && showOwn(own);
 }
 
+/** "Shoulder · Stretching" */
+export function kindWords({targetRegion, category}: ExerciseLoad, t: TFunction): string {
+  return `${t(`common:regions.${targetRegion}`)} · ${t(`program:categories.${category}`)}`;
+}
+
 function timeWords(seconds: number, t: TFunction): string {
   return seconds >= 120 && seconds % 60 === 0
     ? t('program:dose.minutes', {minutes: seconds / 60})
@@ -73,6 +79,10 @@ export function doseWords(
     reps && time && t('program:dose.hold', {time}),
     side !== 'none' && t(`program:dose.${sided}.${side}`),
   ]).join(' · ');
+}
+
+export function programTitle({createdAt}: Program, {t, format}: Voice): string {
+  return t('program:ofDay', {day: format.day(format.dayOf(createdAt))});
 }
 
 /** "6 exercises · about 18 min" */

@@ -1,0 +1,104 @@
+import {
+  CATEGORIES,
+  precautionAgainst,
+  type Category,
+  type Precautions,
+  type ProgramItem,
+} from '@plumbline/core';
+import {compact} from 'es-toolkit';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Plus from 'lucide-react-native/icons/plus';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Row, Rows} from '../../../components/Row';
+import {Text} from '../../../components/Text';
+import {useMe} from '../../../hooks/me';
+import {useVoice} from '../../../hooks/useVoice';
+import {useNavigate} from '../../../navigation/useNavigate';
+import {findExercise, itemWords} from '../exerciseWords';
+import {ExerciseThumbnail} from './ExerciseThumbnail';
+
+interface RowOptions {
+  precautions?: Precautions;
+  onOptions?: (item: ProgramItem) => void;
+}
+
+function ItemRow({item, precautions, onOptions}: RowOptions & {item: ProgramItem}): ReactNode {
+  const voice = useVoice();
+  const {t} = voice;
+  const navigation = useNavigate();
+  const {exercises} = useMe();
+  const {exerciseId} = item;
+  const {name, dose, frequency, reason, poses} = itemWords(item, voice, exercises);
+  const exercise = findExercise(exerciseId, t, exercises);
+  const precaution = exercise && precautions && precautionAgainst(exercise, precautions);
+  return (
+    <Row
+      leading={<ExerciseThumbnail poses={poses} />}
+      title={name}
+      detail={
+        <>
+          {compact([dose, frequency, reason]).join('\n')}
+          {item.note ? <Text variant="caption" colour="ink">{`\n${item.note}`}</Text> : null}
+          {precaution && (
+            <Text
+              variant="label"
+              colour="severe">{`\n${t(`program:precautions.${precaution}`)}`}</Text>
+          )}
+        </>
+      }
+      onPress={() => navigation.navigate('Exercise', {exerciseId})}
+      controls={
+        onOptions && (
+          <IconButton
+            variant="bare"
+            label={t('program:item.options', {name})}
+            icon={EllipsisVertical}
+            onPress={() => onOptions(item)}
+          />
+        )
+      }
+    />
+  );
+}
+
+/** A card for each category. Without the two handlers it is read-only, and leaves out empty ones. */
+export function ProgramGroups({
+  items,
+  onAdd,
+  ...options
+}: RowOptions & {items: ProgramItem[]; onAdd?: (category: Category) => void}): ReactNode {
+  const {t} = useTranslation('program');
+  return CATEGORIES.map(category => {
+    const title = t(`categories.${category}`);
+    const group = items.filter(item => item.category === category);
+    if (group.length === 0 && !onAdd) return null;
+    return (
+      <Card
+        key={category}
+        title={title}
+        action={
+          onAdd && (
+            <IconButton
+              variant="link"
+              label={t('addTo', {category: title})}
+              icon={Plus}
+              onPress={() => onAdd(category)}
+            />
+          )
+        }>
+        {group.length === 0 ? (
+          <Text variant="caption">{t('emptyGroup')}</Text>
+        ) : (
+          <Rows>
+            {group.map((item, place) => (
+              <ItemRow key={`${item.exerciseId}/${place}`} item={item} {...options} />
+            ))}
+          </Rows>
+        )}
+      </Card>
+    );
+  });
+}
