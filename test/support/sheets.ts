@@ -19,9 +19,3 @@ export const previewSheet = (user: TestUser, file: Sheet, choices = {}) =>
 
 export const importSheet = (user: TestUser, file: Sheet, choices = {}) =>
   postSheet(user, '/clients/import', file, {consent: true, ...choices});
-
-/** The answer's exact bytes: reading it as text would drop a byte-order mark. */
-export async function downloadBytes(user: TestUser, path: string) {
-  const headers = {authorization: `Bearer ${user.tokens().accessToken}`};
-  return Buffer.from(await (await fetch(user.baseUrl + path, {headers})).arrayBuffer());
-}

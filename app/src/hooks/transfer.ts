@@ -14,6 +14,7 @@ import {
   type ExportSubject,
 } from '../api/transfer/transferApi';
 import {showFailure} from '../components/toast';
+import {fileNameOf} from '../lib/fileNameOf';
 import {newId} from '../lib/newId';
 import {useDevice} from '../native/device';
 import {useSession} from '../session/contexts';
@@ -96,7 +97,7 @@ export function useExport(
       // So that what was just entered on this phone is in the file.
       await engine.sync();
       const bytes = await fetchExport(http, subject, i18n.language);
-      await shareFile({name: `${title} ${today}.${extension}`, mimeType, bytes});
+      await shareFile({name: fileNameOf([title, today], extension), mimeType, bytes});
     },
   });
 }

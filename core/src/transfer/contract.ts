@@ -22,8 +22,8 @@ export type ImportField = z.infer<typeof importFieldSchema>;
 export const NO_COLUMN = -1;
 const columnSchema = z.coerce.number().int().min(NO_COLUMN).lt(IMPORT_LIMITS.columns);
 
-/** What Excel saves plain CSV as on Korean and on Western computers. */
-export const LEGACY_ENCODINGS = ['euc-kr', 'windows-1252'] as const;
+/** What Excel saves plain CSV as on Korean and on Western computers, and the default. */
+export const IMPORT_ENCODINGS = ['euc-kr', 'windows-1252', 'utf-8'] as const;
 
 /** The trainer's corrections and answers. A field's name gives the column to read it from, counted from 0. */
 export const importChoicesSchema = z
@@ -33,7 +33,7 @@ export const importChoicesSchema = z
       typeof columnSchema
     >),
     dayOrder: dayOrderSchema,
-    encoding: z.enum(LEGACY_ENCODINGS),
+    encoding: z.enum(IMPORT_ENCODINGS),
   })
   .partial();
 export type ImportChoices = z.infer<typeof importChoicesSchema>;
@@ -57,9 +57,11 @@ const importRowSchema = z.discriminatedUnion('outcome', [
 export type ImportRow = z.infer<typeof importRowSchema>;
 
 export const importPlanSchema = z.object({
-  /** Each column's heading, or its first value in a file without headings. */
+  /** Each column's heading, or its first value if it has none. */
   headings: z.array(z.string()),
   columns: z.record(importFieldSchema, z.int()),
+  /** The columns that hold something and are not read. */
+  unusedColumns: z.array(z.int()),
   /** Whether some letters were lost in decoding, which another `encoding` may cure. */
   garbled: z.boolean(),
   /** Set when the file does not settle its date order: one of its dates, and each way to read it. */

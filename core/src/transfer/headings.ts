@@ -43,6 +43,13 @@ export function matchColumns(headings: string[]): Record<ImportField, number> {
   );
 }
 
+/** A list often has several, such as Notes and Remarks, and none of them should be lost. */
+export function notesColumns(headings: string[]): number[] {
+  return headings.flatMap((heading, column) =>
+    HEADINGS.chartNotes.includes(wordOf(heading)) ? column : [],
+  );
+}
+
 export function knownHeadingCount(cells: string[]): number {
   return Object.values(matchColumns(cells)).filter(column => column !== NO_COLUMN).length;
 }

@@ -1,4 +1,4 @@
-import {mapValues, maxBy} from 'es-toolkit';
+import {difference, mapValues, range} from 'es-toolkit';
 import type {Day} from '../calendar';
 import {personKeyOf} from '../membership/search';
 import {Refusal, type Client} from '../records';
@@ -9,13 +9,13 @@ import {
   type ImportPlan,
   type ImportRow,
 } from './contract';
-import {matchColumns, splitAtHeadings, type SheetRow} from './headings';
+import {matchColumns, notesColumns, splitAtHeadings, type SheetRow} from './headings';
 import {LOST_LETTER, fullNameOf, readClientRow} from './readClientRow';
 import {sheetDates} from './sheetDates';
 
 export type KnownClient = Pick<Client, 'name' | 'birthDate' | 'deletedAt'>;
 
-const MEANS_EMPTY = /^([-–—?.]+|#?n\/a|na|null|nan|unknown|미상)$/i;
+const MEANS_EMPTY = /^([-–—?.]*|#?n\/a|na|null|nan|unknown|미상)$/i;
 
 const excerpt = (text: string): string => [...text.slice(0, 120)].slice(0, 60).join('');
 
@@ -34,15 +34,22 @@ export function planImport(
     matchColumns(headings ?? []),
     (matched, field) => choices[field] ?? matched,
   );
+  const sources = mapValues(columns, (column, field) =>
+    field === 'chartNotes' && choices.chartNotes === undefined
+      ? notesColumns(headings ?? [])
+      : [column],
+  );
   const records = body.map(({line, cells: row}) => ({
     line,
     // An unquoted separator inside a value has pushed the rest of the row along.
     overruns: headings !== null && row.slice(headings.length).some(Boolean),
-    cells: mapValues(columns, (column, field) => {
-      const cell = row[column] ?? '';
-      // Na is a name.
-      return MEANS_EMPTY.test(cell) && field !== 'name' && field !== 'surname' ? '' : cell;
-    }),
+    cells: mapValues(sources, (from, field) =>
+      from
+        .map(column => row[column] ?? '')
+        // Na is a name.
+        .filter(cell => field === 'name' || field === 'surname' || !MEANS_EMPTY.test(cell))
+        .join('\n'),
+    ),
   }));
   const dates = sheetDates(
     records.flatMap(({cells}) => [cells.birthDate, cells.firstRegisteredAt]),
@@ -79,11 +86,16 @@ export function planImport(
     return {line, outcome, client: checked.value};
   });
 
+  const width = Math.max(...body.map(({cells}) => cells.length), headings?.length ?? 0);
+  const firstValues = range(width).map(
+    column => body.find(({cells}) => cells[column])?.cells[column] ?? '',
+  );
   return {
-    headings: (headings ?? maxBy(body, ({cells}) => cells.filter(Boolean).length)?.cells ?? []).map(
-      excerpt,
-    ),
+    headings: firstValues.map((value, column) => excerpt(headings?.[column] || value)),
     columns,
+    unusedColumns: difference(range(width), Object.values(sources).flat()).filter(
+      column => firstValues[column],
+    ),
     garbled: sheet.some(({cells}) => cells.some(cell => cell.includes(LOST_LETTER))),
     dayQuestion: dates.question,
     rows,

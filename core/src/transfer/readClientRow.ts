@@ -18,6 +18,8 @@ type CellReader = (text: string) => {value: string} | {problem: string};
 /** What a decoder puts in place of bytes that it cannot read. */
 export const LOST_LETTER = '\uFFFD';
 
+const CONTROL_CODE = /(?![\t\n\r])\p{Cc}/u;
+
 const SEX_WORDS = {
   M: 'm male man boy 남 남성 남자',
   F: 'f w female woman girl 여 녀 여성 여자',
@@ -61,7 +63,8 @@ export function readClientRow(
   function read(field: ImportField, reader: CellReader = value => ({value})): string | undefined {
     const text = field === 'name' ? fullNameOf(cells) : cells[field];
     if (text === '') return undefined;
-    const result = text.includes(LOST_LETTER) ? {problem: 'garbled'} : reader(text);
+    const result =
+      text.includes(LOST_LETTER) || CONTROL_CODE.test(text) ? {problem: 'garbled'} : reader(text);
     if ('value' in result) return result.value;
     unread[field] = result.problem;
     return undefined;

@@ -104,6 +104,14 @@ test('the trainer can match unknown headings, and a file that has none loses no 
   expect(await clientsIn(CLEAN, {phone: -1})).toMatchObject([{phone: null}, {phone: null}]);
 });
 
+test('every column of notes is kept, and the columns that are not read are named', async () => {
+  const file = '이름,생년월일,메모,락커,Notes,\n김순자,1958-03-02,무릎\u00a0통증,12,checked,';
+  expect(await preview(file)).toMatchObject({
+    unusedColumns: [3],
+    rows: [{client: {chartNotes: '무릎 통증\nchecked'}}],
+  });
+});
+
 test('each faulty row is named by its line, field and cause', async () => {
   const {rows} = await preview(`Name,DOB,Sex,Phone,Joined
 
@@ -115,7 +123,8 @@ D,1990-01-01,2
 E,1990-01-01,,1.05555E+09
 F,1990-01-01,,,1980-01-01
 ${'G'.repeat(101)},1990-01-01
-H,1990-01-01,,,,spilt`);
+H,1990-01-01,,,,spilt
+\x1b[32mI,1990-01-01`);
   expect(rows.map(({line, field, problem}) => `${line} ${field} ${problem}`)).toEqual([
     '3 name required',
     '4 birthDate not_a_date',
@@ -126,6 +135,7 @@ H,1990-01-01,,,,spilt`);
     '9 firstRegisteredAt before_birth',
     '10 name too_long',
     '11 name extra_cells',
+    '12 name garbled',
   ]);
 });
 

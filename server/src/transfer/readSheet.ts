@@ -19,7 +19,12 @@ const MAX_SHEETS_TRIED = 5;
 function tidy(cell: unknown): string {
   if (cell instanceof Date) return cell.toISOString().slice(0, 10);
   if (typeof cell !== 'string') return cell === null ? '' : JSON.stringify(cell);
-  return unguarded(cell.replace(/[\u200b\u200e\u200f\u202a-\u202e]/g, '').trim()).normalize();
+  return unguarded(
+    cell
+      .replace(/[\u200b\u200e\u200f\u202a-\u202e]/g, '')
+      .replaceAll('\u00a0', ' ')
+      .trim(),
+  ).normalize();
 }
 
 function filledRows(grid: unknown[][]): SheetRow[] {

@@ -18,6 +18,7 @@ import {showProblem} from '../../components/toast';
 import {WithClient} from '../../components/WithClient';
 import {useFormat} from '../../hooks/useFormat';
 import type {ScreenProps} from '../../navigation/routes';
+import {PaperChartCard} from '../media/components/PaperChartCard';
 import {ExportRow} from '../transfer/components/ExportRow';
 import {EditClientButton} from './components/EditClientButton';
 import {useClientFacts} from './useClientFacts';
@@ -76,6 +77,7 @@ function ClientProfile({chart, onDeleted}: {chart: Chart; onDeleted: () => void}
           {chartNotes || t('profile.noNotes')}
         </Text>
       </Card>
+      <PaperChartCard chart={chart} />
       <Card>
         <Rows>
           <ExportRow

@@ -1,5 +1,4 @@
 import {RETENTION_DAYS, daysLeftToRestore} from '@plumbline/core';
-import {orderBy} from 'es-toolkit';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,24 +8,25 @@ import {Card} from '../../components/Card';
 import {PagedRows} from '../../components/PagedRows';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
-import {EmptyState} from '../../components/States';
+import {EmptyState, Notice, Skeleton} from '../../components/States';
 import {Text} from '../../components/Text';
-import {useDeletedCharts} from '../../hooks/clients';
+import {useDeletedClients} from '../../hooks/deletedClients';
 import {useClientRemoval} from './useClientRemoval';
 
 export function RecentlyDeletedScreen(): ReactNode {
   const {t} = useTranslation('clients');
   const {restore} = useClientRemoval();
-  const clients = orderBy(
-    useDeletedCharts().map(({client}) => client),
-    ['deletedAt'],
-    ['desc'],
-  );
+  const {clients, isLoading, lacksColleagues} = useDeletedClients();
   const explanation = t('deleted.explanation', {days: RETENTION_DAYS});
   return (
     <Screen title={t('deleted.title')}>
+      {lacksColleagues && <Notice text={t('deleted.ownOnly')} />}
       {clients.length === 0 ? (
-        <EmptyState icon={ArchiveRestore} title={t('deleted.empty')} message={explanation} />
+        isLoading ? (
+          <Skeleton />
+        ) : (
+          <EmptyState icon={ArchiveRestore} title={t('deleted.empty')} message={explanation} />
+        )
       ) : (
         <Card>
           <Text colour="soft">{explanation}</Text>

@@ -4,10 +4,12 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {PagedRows} from '../../components/PagedRows';
 import {EmptyState} from '../../components/States';
+import {Text} from '../../components/Text';
 import {useFacility, useToday} from '../../hooks/me';
 import {useFormat} from '../../hooks/useFormat';
 import {useNavigate} from '../../navigation/useNavigate';
@@ -28,7 +30,7 @@ export function AttendanceTab({bundle}: {bundle: Bundle}): ReactNode {
     ({start, attendance}) => start >= (attendance === 'booked' ? todayBegins : tomorrowBegins),
   );
   const lists = [
-    {title: t('tab.upcoming'), bookings: upcoming, pageSize: 4},
+    {title: t('tab.upcoming'), bookings: upcoming, pageSize: 3},
     {title: t('tab.history'), bookings: past.reverse(), pageSize: 8},
   ];
 
@@ -62,8 +64,15 @@ export function AttendanceTab({bundle}: {bundle: Bundle}): ReactNode {
                     booking={booking}
                     chart={bundle}
                     isDue={day <= today}
+                    leading={
+                      <View className="h-10 w-10 items-center justify-center rounded-full bg-tint">
+                        <Text variant="chip" colour="accent" allowFontScaling={false}>
+                          {format.day(day, 'weekday')}
+                        </Text>
+                      </View>
+                    }
                     title={day === today ? t('common:today') : format.day(day)}
-                    detail={`${format.day(day, 'weekday')} ${format.time(booking.start)} · ${t('minutes', {minutes: booking.durationMin})}`}
+                    detail={`${format.time(booking.start)} · ${t('minutes', {minutes: booking.durationMin})}`}
                   />
                 );
               }}

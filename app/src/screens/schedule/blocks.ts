@@ -5,7 +5,7 @@ import type {Visit} from './visits';
 const DAY_MINUTES = 24 * 60;
 const [OPENING_HOUR, CLOSING_HOUR] = [7, 22];
 
-/** A stretch of one day's column, in minutes on the wall clock. Without a visit it is a free hour. */
+/** A stretch of one day's column, in minutes on the wall clock. Without a visit it is free. */
 export interface Block {
   day: Day;
   from: number;
@@ -46,8 +46,12 @@ export function hoursShown(blocks: Block[]): number[] {
   );
 }
 
-export function freeHours(day: Day, booked: Block[]): Block[] {
-  return hoursShown(booked)
-    .map(hour => ({day, from: hour * 60, to: hour * 60 + 60}))
-    .filter(free => !booked.some(({from, to}) => from < free.to && to > free.from));
+/** Each free hour, and the free half of an hour that is partly taken. */
+export function freeBlocks(day: Day, booked: Block[]): Block[] {
+  return hoursShown(booked).flatMap(hour => {
+    const [first, second] = [hour * 60, hour * 60 + 30].filter(
+      half => !booked.some(({from, to}) => from < half + 30 && to > half),
+    );
+    return first === undefined ? [] : {day, from: first, to: (second ?? first) + 30};
+  });
 }

@@ -1,4 +1,5 @@
 import {searchTerms, searchTextOf, type Client, type ClientStatus} from '@plumbline/core';
+import {partition} from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {memo, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -61,11 +62,16 @@ export function ClientFinder({onChoose}: Props): ReactNode {
   if (charts.length === 0) return <NoClients title={t('empty.title')} />;
 
   const terms = searchTerms(query);
-  const shown = listings.filter(
+  const matches = listings.filter(
     ({chart, searchText}) =>
       terms.every(term => searchText.includes(term)) &&
       (filter === 'all' || statusOf(chart) === filter),
   );
+
+  // A match in the name comes before one in the phone or the notes.
+  const shown = partition(matches, ({searchText}) =>
+    terms.every(term => searchText.indexOf(term) < searchText.indexOf('\n')),
+  ).flat();
 
   return (
     <>

@@ -6,7 +6,7 @@ import {Text} from '../../../components/Text';
 import {useFacility, useToday} from '../../../hooks/me';
 import {useEveryMinute} from '../../../hooks/useEveryMinute';
 import {useFormat} from '../../../hooks/useFormat';
-import {bookedBlocks, freeHours, hoursShown, minutesOf, timeOf} from '../blocks';
+import {bookedBlocks, freeBlocks, hoursShown, minutesOf, timeOf} from '../blocks';
 import type {Visit} from '../visits';
 import {BlockColumns} from './BlockColumns';
 import {BlockFace} from './BlockFace';
@@ -84,7 +84,9 @@ export function Diary({days, visits, onOpen, onBook}: Props): ReactNode {
             <BlockColumns
               {...{days, firstHour, hourHeight, width}}
               hourCount={hours.length}
-              blocks={isWeek ? booked : [...booked, ...days.flatMap(day => freeHours(day, booked))]}
+              blocks={
+                isWeek ? booked : [...booked, ...days.flatMap(day => freeBlocks(day, booked))]
+              }
               onPress={({visit, day, from}) =>
                 visit ? onOpen(visit) : onBook({day, time: timeOf(from)})
               }

@@ -19,14 +19,12 @@ export function FileCard({
   ...choosing
 }: ChoosingProps & {name: string; onChangeFile: () => void}): ReactNode {
   const {t} = useTranslation('transfer');
-  const {columns, headings, rows, garbled} = choosing.plan;
+  const {columns, unusedColumns, headings, rows, garbled} = choosing.plan;
   const isLacking =
     !garbled &&
     (columns.birthDate === NO_COLUMN || Math.max(columns.name, columns.surname) === NO_COLUMN);
   const [unfolded = isLacking, setUnfolded] = useState<boolean>();
-  const unused = headings.filter(
-    (heading, column) => heading && !Object.values(columns).includes(column),
-  );
+  const unused = unusedColumns.map(column => headings[column]);
   return (
     <Card>
       <Rows>

@@ -75,7 +75,7 @@ export function ImportPreview({
       title={title}
       dock={
         !awaitsAnswer && (
-          <View className="flex-1 gap-2">
+          <View className="flex-1 gap-2.5 px-1">
             {count > 0 && (
               <Checkbox
                 label={t('consent')}

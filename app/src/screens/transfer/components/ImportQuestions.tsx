@@ -1,4 +1,4 @@
-import {LEGACY_ENCODINGS} from '@plumbline/core';
+import {IMPORT_ENCODINGS} from '@plumbline/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
@@ -23,7 +23,7 @@ export function ImportQuestions({
           <Segmented
             label={t('encoding.question')}
             value={choices.encoding ?? null}
-            options={LEGACY_ENCODINGS.map(value => ({value, label: t(`encoding.${value}`)}))}
+            options={IMPORT_ENCODINGS.map(value => ({value, label: t(`encoding.${value}`)}))}
             onChange={encoding => onChoose({encoding})}
           />
         </Card>
