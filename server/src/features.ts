@@ -8,6 +8,7 @@ import {serviceRoutes} from './http/serviceRoutes';
 import {lectureRoutes} from './lectures/routes';
 import {meRoutes} from './me/routes';
 import {mediaRoutes} from './media/routes';
+import {deletedClientRoutes} from './records/deletedRoutes';
 import {recordReadRoutes} from './records/readRoutes';
 import {recordWriteRoutes} from './records/writeRoutes';
 import type {Api, Services} from './services';
@@ -25,6 +26,7 @@ export const FEATURES: ((api: Api, services: Services) => Promise<void> | void)[
   trainerRoutes,
   directoryRoutes,
   syncRoutes,
+  deletedClientRoutes,
   recordReadRoutes,
   recordWriteRoutes,
   mediaRoutes,

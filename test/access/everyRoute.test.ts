@@ -12,7 +12,10 @@ const READERS = ['admin', 'owner'];
 const ADMITTED: [RegExp, string[]][] = [
   [/^GET \/(health|reachable|openapi\.json)$|^POST \/auth\//, [...SIGNED_IN, 'noToken']],
   [/ \/me(\/|$)|^POST \/(facilities|invites\/redeem)$|^GET \/clients\/revisions$/, SIGNED_IN],
-  [/ \/(facility|invites|trainers)$|^(POST|DELETE) \/lectures/, ['admin', 'otherFacility']],
+  [
+    / \/(facility|invites|trainers|clients\/deleted)$|^(POST|DELETE) \/lectures/,
+    ['admin', 'otherFacility'],
+  ],
   [/ \/(invites|trainers|lectures)\/:|\/reassign$/, ['admin']],
   [/ \/(clients|clients\/bundles|clients\/import.*|exports\/\w+|stats|lectures)$/, STAFF],
   [/ \/(clients\/:id|bookings|payments)/, READERS],

@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
-import {Text} from './Text';
+import {Text, type TextColour} from './Text';
 
 export interface ChoiceProps<T extends string> {
   /** Names the choice as a whole. */
   label: string;
   value: T | null;
-  options: readonly {value: T; label: string}[];
+  options: readonly {value: T; label: string; colour?: TextColour}[];
   onChange: (value: T) => void;
 }
 
@@ -31,7 +31,7 @@ export function Segmented<T extends string>({
               className={`grow items-center justify-center rounded-[11px] px-1 py-1 ${chosen ? 'bg-card' : ''}`}>
               <Text
                 variant={chosen ? 'strong' : 'body'}
-                colour={chosen ? 'accent' : 'soft'}
+                colour={chosen ? (option.colour ?? 'accent') : 'soft'}
                 className="text-center">
                 {option.label}
               </Text>

@@ -1,4 +1,5 @@
 import {isEqual, omit, omitBy, pickBy} from 'es-toolkit';
+import {addDays} from '../calendar';
 import {isFitnessBattery} from '../fitness/batteries';
 import {
   EMPTY_BODY,
@@ -31,7 +32,10 @@ function problemsAcrossFields(
 ): FieldProblems {
   if (resource === 'clients') return clientProblems(record as Client, dayOfWrite(context));
   if (resource === 'injuries') return injuryProblems(record as Injury);
-  return {};
+  // An assessment dated ahead would supersede every real one until then. A day's slack is for clocks.
+  const isDatedAhead =
+    resource === 'assessments' && (record as Assessment).date > addDays(dayOfWrite(context), 1);
+  return isDatedAhead ? {date: 'in_the_future'} : {};
 }
 
 function withRecord(
