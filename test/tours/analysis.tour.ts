@@ -5,6 +5,7 @@ tour('special tests and the summary', async ({openApp, demo, shot, t}) => {
   const sweep = t('special:sided.R', {name: t('special:tests.knee.sweep.name')});
   const mcMurray = t('special:sided.R', {name: t('special:tests.knee.mcmurray.name')});
   await phone.tab(t('tabs.clients'));
+  await phone.fill(t('clients:search'), 'Noor');
   await phone.row('Noor Haddad').click();
   await phone.open(t('assessments:types.special'));
   await shot(phone, 'analysis-referral');
@@ -40,6 +41,7 @@ tour('special tests and the summary', async ({openApp, demo, shot, t}) => {
 tour('findings', async ({openApp, demo, shot, t}) => {
   const phone = await openApp(await demo('admin'));
   await phone.tab(t('tabs.clients'));
+  await phone.fill(t('clients:search'), 'Min-jun');
   await phone.row('Min-jun Park').click();
   await phone.tab(t('clients:tabs.Findings'));
   await shot(phone, 'analysis-findings-tab');

@@ -20,6 +20,9 @@ import {Text} from './Text';
 /** The height at which the library draws a body at scale 1. */
 const NATURAL_HEIGHT = 400;
 
+/** With the front view beside the back, the client's left sides meet in the middle. */
+const SIDES_ACROSS = ['R', 'L', 'R'];
+
 /** The library has no elbow, wrist, front of the hip or back of the knee: those get a marker. */
 const MUSCLES: Record<BodyView, Partial<Record<Region, Slug[]>>> = {
   front: {neck: ['neck'], shoulder: ['deltoids'], knee: ['knees'], ankle: ['ankles', 'feet']},
@@ -63,7 +66,6 @@ function OneView({
   height,
   onPick,
 }: Omit<Props, 'label'> & {view: BodyView; height: number}): ReactNode {
-  const {t} = useTranslation('analysis');
   const {colours} = useTheme();
   const width = height / 2;
   const spots = markedSpots(view, marks);
@@ -121,13 +123,6 @@ function OneView({
               ))}
           </Svg>
         </View>
-        <View className="absolute inset-x-2 top-2 flex-row justify-between">
-          {(view === 'front' ? ['R', 'L'] : ['L', 'R']).map(side => (
-            <Text key={side} variant="tiny" allowFontScaling={false}>
-              {t(`map.${side}`)}
-            </Text>
-          ))}
-        </View>
       </View>
     </View>
   );
@@ -135,11 +130,21 @@ function OneView({
 
 /** The body from the front and the back, with regions coloured. It is as wide as it is high. */
 export function BodyMap({label, height = 200, ...shared}: Props): ReactNode {
+  const {t} = useTranslation('analysis');
   return (
-    <View accessible role="img" aria-label={label} className="flex-row justify-center gap-2">
+    <View accessible role="img" aria-label={label} className="flex-row self-center">
       {BODY_VIEWS.map(view => (
         <OneView key={view} view={view} height={height} {...shared} />
       ))}
+      <View
+        className="absolute inset-x-1.5 top-2.5 flex-row justify-between"
+        style={{pointerEvents: 'none'}}>
+        {SIDES_ACROSS.map((side, index) => (
+          <Text key={index} variant="caption" allowFontScaling={false}>
+            {t(`map.${side}`)}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }

@@ -43,11 +43,12 @@ export function clientFindings(bundle: Bundle): ClientFindings {
   for (const assessment of [...bundle.assessments].sort(newestFirst)) {
     for (const finding of assessmentFindings(bundle, assessment)) {
       if (finding.source === 'trainer') {
-        if (finding.clearedOn) resolved.push({...finding, resolvedOn: finding.clearedOn});
+        const {resolvedOn} = finding;
+        if (resolvedOn) resolved.push({...finding, resolvedOn});
         else standing.push(finding);
         continue;
       }
-      const identity = `${finding.topic}/${findingKey(finding)}`;
+      const identity = findingKey(finding);
       const nextLook = nextLookAt.get(finding.topic);
       const awaitsClearance = isUrgency(finding.hold) && !referredLater.has(identity);
       if (!nextLook || awaitsClearance) standing.push(finding);
@@ -68,11 +69,10 @@ export function clientFindings(bundle: Bundle): ClientFindings {
   };
 }
 
-/** The regions whose exercises wait for clearance or for an answer. */
-export function heldRegions(bundle: Bundle): Set<Area> {
+/** The findings that keep their regions' exercises waiting, for clearance or for an answer. */
+export function holdingFindings(bundle: Bundle): ReviewedFinding[] {
   const assessments = bundle.assessments.filter(({type}) => type === 'special');
-  const {current} = clientFindings({...bundle, assessments});
-  return new Set(current.filter(({hold}) => hold).map(({region}) => region));
+  return clientFindings({...bundle, assessments}).current.filter(({hold}) => hold);
 }
 
 /** The regions where a test or a movement hurt the last time that it was done. */

@@ -29,6 +29,8 @@ export type ReviewedFinding = Finding & {
   /** When a clinician cleared a referral, or when the trainer closed a finding of their own. */
   clearedOn: Day | null;
   clearanceNote: string;
+  /** A rule's finding gets this only from `clientFindings`, which sees the later assessments. */
+  resolvedOn: Day | null;
 };
 
 export function severityRank(severity: Severity): number {
@@ -40,10 +42,11 @@ function reviewKeyOf(finding: Finding): string {
 }
 
 function withReview(finding: Finding, date: Day, reviews: Review[]): ReviewedFinding {
-  const review = reviews.find(
-    ({key, severitySeen}) =>
-      key === reviewKeyOf(finding) && severityRank(finding.severity) <= severityRank(severitySeen),
-  );
+  const stored = reviews.find(({key}) => key === reviewKeyOf(finding));
+  const review =
+    stored && severityRank(finding.severity) <= severityRank(stored.severitySeen)
+      ? stored
+      : undefined;
   const referral = finding.source === 'rule' ? referralOf(finding) : 'none';
   const hold = referral === 'none' || review?.clearedOn ? null : referral;
   // Only clearance lifts a hold, so until then the finding can be neither hidden nor played down.
@@ -53,11 +56,13 @@ function withReview(finding: Finding, date: Day, reviews: Review[]): ReviewedFin
     date,
     severity: verdict?.severity ?? finding.severity,
     severitySeen: finding.severity,
-    note: review?.description ?? null,
+    // What the trainer typed outlasts a verdict that has become void.
+    note: stored?.description ?? null,
     dismissed: verdict?.dismissed ?? false,
     hold,
     clearedOn: review?.clearedOn ?? null,
     clearanceNote: review?.clearanceNote ?? '',
+    resolvedOn: finding.source === 'trainer' ? (review?.clearedOn ?? null) : null,
   };
 }
 

@@ -1,6 +1,7 @@
 import {
   analyse,
   assessmentFindings,
+  holdingFindings,
   isFitnessBattery,
   mayEditAssessment,
   subjectOf,
@@ -53,7 +54,9 @@ function Summary({bundle, assessment}: {bundle: Bundle; assessment: Assessment})
     assessmentFindings(bundle, assessment),
     finding => finding.dismissed,
   );
-  const [holding, others] = partition(standing, ({hold}) => hold !== null);
+  // A later assessment may have taken over a referral that this one made.
+  const holdingIds = holdingFindings(bundle).map(({id}) => id);
+  const [holding, others] = partition(standing, ({id}) => holdingIds.includes(id));
   const hasPlaces = !isFitnessBattery(type) || standing.some(({region}) => region !== 'general');
   const Results = RESULTS[kindOf(type)];
 

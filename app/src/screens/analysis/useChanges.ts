@@ -2,15 +2,18 @@ import {
   analyse,
   findOrRefuse,
   previousMeasurements,
+  progressBetween,
   subjectOf,
   type Bundle,
   type Finding,
 } from '@plumbline/core';
-import {memoize, upperFirst} from 'es-toolkit';
+import {memoize} from 'es-toolkit';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextColour} from '../../components/Text';
 import {useFormat} from '../../hooks/useFormat';
+import {TONES} from '../../themes/tones';
+import {PROGRESS_LOOKS} from '../progress/looks';
 import {useWording} from './useWording';
 
 export type ChangeOf = (finding: Finding) => {words: string; colour: TextColour} | null;
@@ -43,6 +46,7 @@ export function useChanges(bundle: Bundle): ChangeOf {
     const date = format.day(before.assessment.date);
     if (now.value === before.value) return {words: t('finding.unchanged', {date}), colour: 'soft'};
     const change = wording.measurement(type, now).change(now.value - before.value);
-    return {words: upperFirst(t('finding.change', {change, date})), colour: 'soft'};
+    const {tone} = PROGRESS_LOOKS[progressBetween(before, now)];
+    return {words: t('finding.change', {change, date}), colour: TONES[tone].text};
   };
 }

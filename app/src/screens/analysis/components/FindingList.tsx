@@ -1,3 +1,4 @@
+import type {ReviewedFinding} from '@plumbline/core';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,13 +7,13 @@ import {Card} from '../../../components/Card';
 import {PagedRows} from '../../../components/PagedRows';
 import {Text} from '../../../components/Text';
 import {useNavigate} from '../../../navigation/useNavigate';
-import {FindingRow, type FindingPlace, type ListedFinding} from './FindingRow';
+import {FindingRow, type FindingPlace} from './FindingRow';
 
 const PAGE_SIZE = 10;
 
 interface Props extends FindingPlace {
   title: string;
-  findings: ListedFinding[];
+  findings: ReviewedFinding[];
   /** Without this, an empty list draws nothing. */
   whenEmpty?: string;
   /** The assessment that a finding of the trainer's own would join. */

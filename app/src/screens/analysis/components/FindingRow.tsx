@@ -1,16 +1,14 @@
-import type {Bundle, Day, ReviewedFinding} from '@plumbline/core';
+import {findOrRefuse, type Bundle, type ReviewedFinding} from '@plumbline/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
 import {Chip} from '../../../components/Chip';
-import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
 import type {Tone} from '../../../themes/tones';
 import type {ChangeOf} from '../useChanges';
 import {useWording} from '../useWording';
 import {FindingSheet} from './FindingSheet';
-
-export type ListedFinding = ReviewedFinding & {resolvedOn?: Day};
 
 /** What every finding on one screen shares. */
 export interface FindingPlace {
@@ -20,7 +18,7 @@ export interface FindingPlace {
   isHistory?: boolean;
 }
 
-function standingOf({resolvedOn, dismissed, severity}: ListedFinding): {key: string; tone: Tone} {
+function standingOf({resolvedOn, dismissed, severity}: ReviewedFinding): {key: string; tone: Tone} {
   if (resolvedOn) return {key: 'lists.resolved', tone: 'good'};
   if (dismissed) return {key: 'lists.dismissed', tone: 'neutral'};
   return {key: `common:severity.${severity}`, tone: severity};
@@ -31,7 +29,7 @@ export function FindingRow({
   bundle,
   changeOf,
   isHistory = false,
-}: FindingPlace & {finding: ListedFinding}): ReactNode {
+}: FindingPlace & {finding: ReviewedFinding}): ReactNode {
   const {t} = useTranslation('analysis');
   const format = useFormat();
   const {title, detail, check} = useWording().finding(finding);
@@ -40,37 +38,47 @@ export function FindingRow({
   const isCurrent = !resolvedOn && !dismissed;
   const change = isCurrent && changeOf(finding);
   const {key, tone} = standingOf(finding);
-  const lines = isCurrent ? [check && t('finding.check', {what: check}), note].filter(Boolean) : [];
-  const closedOn = resolvedOn ?? clearedOn;
+  const isDraft = findOrRefuse(bundle.assessments, finding.assessmentId).status === 'draft';
+  const origin = isHistory
+    ? [format.day(finding.date), isDraft && t('assessments:status.draft')]
+    : [];
 
   return (
     <>
-      <Row
-        title={title}
-        detail={
-          <>
-            <Text variant="caption">
-              {isHistory ? `${format.day(finding.date)} · ${detail}` : detail}
-            </Text>
-            {change && <Text variant="caption" colour={change.colour}>{`\n${change.words}`}</Text>}
-            {lines.map(line => `\n${line}`).join('')}
-            {closedOn && (
-              <Text variant="caption" colour="good">
-                {`\n${t(resolvedOn ? 'finding.resolvedOn' : 'finding.clearedOn', {date: format.day(closedOn)})}`}
-              </Text>
-            )}
-          </>
-        }
-        trailing={<Chip label={t(key)} tone={tone} />}
+      <Pressable
+        role="button"
         onPress={() => setOpen(true)}
-      />
-      {isOpen && (
-        <FindingSheet
-          {...{finding, bundle, isHistory}}
-          isResolved={Boolean(resolvedOn)}
-          onClose={() => setOpen(false)}
-        />
-      )}
+        className="min-h-[56px] py-2.5 active:opacity-60">
+        <View className="flex-row items-center gap-3">
+          <Text variant="strong" className="flex-1">
+            {title}
+          </Text>
+          <Chip label={t(key)} tone={tone} />
+        </View>
+        <Text variant="caption">
+          <Text variant="caption">{[...origin, detail].filter(Boolean).join(' · ')}</Text>
+          {change && <Text variant="caption" colour={change.colour}>{` · ${change.words}`}</Text>}
+        </Text>
+        {isCurrent && check ? (
+          <Text variant="caption">{t('finding.check', {what: check})}</Text>
+        ) : null}
+        {note ? (
+          <Text variant="caption" colour="ink">
+            {note}
+          </Text>
+        ) : null}
+        {isCurrent && clearedOn && (
+          <Text variant="caption" colour="good">
+            {t('finding.clearedOn', {date: format.day(clearedOn)})}
+          </Text>
+        )}
+        {resolvedOn && (
+          <Text variant="caption" colour="good">
+            {t('finding.resolvedOn', {date: format.day(resolvedOn)})}
+          </Text>
+        )}
+      </Pressable>
+      {isOpen && <FindingSheet {...{finding, bundle, isHistory}} onClose={() => setOpen(false)} />}
     </>
   );
 }

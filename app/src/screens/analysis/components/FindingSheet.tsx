@@ -23,7 +23,6 @@ interface Props {
   bundle: Bundle;
   finding: ReviewedFinding;
   isHistory: boolean;
-  isResolved: boolean;
   onClose: () => void;
 }
 
@@ -72,7 +71,7 @@ function Explanation({bundle, finding}: Pick<Props, 'bundle' | 'finding'>): Reac
 }
 
 /** Why a finding was made, and what the client's trainer can do about it. */
-export function FindingSheet({bundle, finding, isHistory, isResolved, onClose}: Props): ReactNode {
+export function FindingSheet({bundle, finding, isHistory, onClose}: Props): ReactNode {
   const {t} = useTranslation('analysis');
   const navigation = useNavigate();
   const today = useToday();
@@ -94,7 +93,7 @@ export function FindingSheet({bundle, finding, isHistory, isResolved, onClose}: 
 
   function actions(): ButtonProps[] {
     if (finding.dismissed) return [reviewing('restore', {dismissed: false})];
-    if (isResolved) return byTrainer ? [reviewing('restore', {clearedOn: null})] : [];
+    if (finding.resolvedOn) return byTrainer ? [reviewing('restore', {clearedOn: null})] : [];
     const edit = closing(t('common:edit'), () =>
       navigation.navigate('FindingForm', {...within, findingId: finding.id}),
     );

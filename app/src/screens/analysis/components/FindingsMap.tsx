@@ -28,11 +28,13 @@ export function FindingsMap({
   ).join('; ');
   return (
     <Card className="flex-row flex-wrap items-center justify-around">
-      <BodyMap
-        height={192}
-        marks={marks}
-        label={t(regions ? 'map.marked' : 'map.blank', {regions})}
-      />
+      <View className="-m-2">
+        <BodyMap
+          height={208}
+          marks={marks}
+          label={t(regions ? 'map.marked' : 'map.blank', {regions})}
+        />
+      </View>
       <View className="items-end gap-1.5">
         <View className="items-end">
           <Text variant="figure">{current.length}</Text>

@@ -62,9 +62,10 @@ export function ManageCard({subject}: {subject: Subject}): ReactNode {
       action: t('common:delete'),
       destructive: true,
     });
-    if (!sure || !(await save(clientId, {op: 'delete', resource: 'assessments', id}))) return;
-    showToast(t('delete.done'));
+    if (!sure) return;
     navigation.goBack();
+    if (await save(clientId, {op: 'delete', resource: 'assessments', id}))
+      showToast(t('delete.done'));
   }
 
   return (

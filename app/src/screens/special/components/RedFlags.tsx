@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Fragment, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
+import {Rows} from '../../../components/Row';
 import {Sheet} from '../../../components/Sheet';
 import {Notice} from '../../../components/States';
 import {Text} from '../../../components/Text';
@@ -25,7 +26,15 @@ export function RedFlags(): ReactNode {
           {Object.entries(GROUP_TONES).map(([group, tone]) => (
             <Fragment key={group}>
               <Notice tone={tone} text={t(`redFlags.${group}.title`)} />
-              <Text>{t(`redFlags.${group}.signs`)}</Text>
+              <Rows>
+                {t(`redFlags.${group}.signs`)
+                  .split('\n')
+                  .map(sign => (
+                    <Text key={sign} className="py-2">
+                      {sign}
+                    </Text>
+                  ))}
+              </Rows>
             </Fragment>
           ))}
         </Sheet>

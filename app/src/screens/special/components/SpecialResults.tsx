@@ -1,4 +1,5 @@
 import {REGIONS, specialTestsDone, tallyClusters, type Subject} from '@plumbline/core';
+import {orderBy} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
@@ -9,7 +10,7 @@ import {ClustersCard} from './ClustersCard';
 
 export function SpecialResults({subject}: {subject: Subject}): ReactNode {
   const {t} = useTranslation('special');
-  const done = specialTestsDone(subject.body);
+  const done = orderBy(specialTestsDone(subject.body), ['result'], ['desc']);
   const tested = REGIONS.filter(region => done.some(result => result.region === region));
   return (
     <>
