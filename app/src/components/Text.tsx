@@ -20,6 +20,7 @@ const COLOURS = {
   soft: 'text-soft',
   accent: 'text-accent',
   onAccent: 'text-on-accent',
+  card: 'text-card',
   good: 'text-good',
   mild: 'text-mild',
   moderate: 'text-moderate',

@@ -2,11 +2,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, View} from 'react-native';
+import {AccessibilityInfo, Pressable, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig, type ToastConfigParams} from 'react-native-toast-message';
 import {describeFailure} from '../lib/describeFailure';
-import {Button, type PressHandler} from './Button';
+import type {PressHandler} from './Button';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
@@ -46,20 +46,26 @@ function ToastCard({
   return (
     <View
       role={failed ? 'alert' : 'status'}
-      className="mx-16 min-h-[46px] max-w-[480px] flex-row items-center gap-2.5 rounded-[23px] border border-line bg-card px-4">
-      <Icon shape={failed ? CircleAlert : CircleCheck} colour={failed ? 'severe' : 'good'} />
-      <Text variant="label" className="shrink py-2.5">
+      className="mx-16 min-h-[46px] max-w-[480px] flex-row items-center gap-2.5 rounded-[23px] bg-ink px-3.5">
+      <Icon
+        shape={failed ? CircleAlert : CircleCheck}
+        colour={failed ? 'severeFill' : 'goodFill'}
+      />
+      <Text variant="label" colour="card" className="shrink py-1.5">
         {text1}
       </Text>
       {undo && (
-        <Button
-          variant="link"
-          label={t('undo')}
+        <Pressable
+          role="button"
+          className="min-h-[44px] min-w-[44px] items-center justify-center active:opacity-70"
           onPress={() => {
             Toast.hide();
             undo();
-          }}
-        />
+          }}>
+          <Text variant="strong" colour="card" className="underline">
+            {t('undo')}
+          </Text>
+        </Pressable>
       )}
     </View>
   );
