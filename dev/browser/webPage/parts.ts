@@ -1,4 +1,4 @@
 import type {WebPageParts} from '@plumbline/app/src/native/webPage/parts';
+import {BrowserWebPage} from './BrowserWebPage';
 
-// SEAM
-export const browserWebPageParts = {} as WebPageParts;
+export const browserWebPageParts: WebPageParts = {WebPage: BrowserWebPage};

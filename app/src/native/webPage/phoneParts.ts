@@ -1,4 +1,4 @@
 import type {WebPageParts} from './parts';
+import {PhoneWebPage} from './phoneWebPage';
 
-// SEAM
-export const phoneWebPageParts = {} as WebPageParts;
+export const phoneWebPageParts: WebPageParts = {WebPage: PhoneWebPage};

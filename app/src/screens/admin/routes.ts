@@ -1,9 +1,16 @@
 import type {ScreensOf} from '../../navigation/routes';
+import {FacilityClientsScreen} from './FacilityClientsScreen';
+import {TrainerScreen} from './TrainerScreen';
+import {TrainersScreen} from './TrainersScreen';
 
-export type AdminRoutes = {Trainers: undefined; FacilityClients: {trainerId?: string} | undefined};
+export type AdminRoutes = {
+  Trainers: undefined;
+  Trainer: {trainerId: string};
+  FacilityClients: {trainerId?: string} | undefined;
+};
 
-// SEAM
 export const adminScreens: ScreensOf<AdminRoutes> = {
-  Trainers: () => null,
-  FacilityClients: () => null,
+  Trainers: TrainersScreen,
+  Trainer: TrainerScreen,
+  FacilityClients: FacilityClientsScreen,
 };

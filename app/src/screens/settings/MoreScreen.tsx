@@ -15,6 +15,7 @@ import {Person} from '../../components/Person';
 import {Row, Rows} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {useFacility, useMe} from '../../hooks/me';
+import {useStaff} from '../../hooks/trainers';
 import {useNavigate} from '../../navigation/useNavigate';
 
 const GROUPS = [
@@ -47,6 +48,8 @@ export function MoreScreen(): ReactNode {
   const {t} = useTranslation('settings');
   const navigation = useNavigate();
   const {profile} = useMe();
+  const {data: staff = []} = useStaff();
+  const leaving = staff.filter(({deletionRequestedAt}) => deletionRequestedAt).length;
   return (
     <Screen root title={t('common:tabs.more')}>
       <Card>
@@ -64,6 +67,11 @@ export function MoreScreen(): ReactNode {
                 key={route}
                 icon={icon}
                 title={t(`more.${route}`)}
+                trailing={
+                  route === 'Trainers' && leaving > 0 ? (
+                    <Chip tone="moderate" label={t('leaving', {count: leaving})} />
+                  ) : null
+                }
                 onPress={() => navigation.navigate(route)}
               />
             ))}

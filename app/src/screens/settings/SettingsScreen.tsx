@@ -1,9 +1,13 @@
+import {belongsTo} from '@plumbline/core';
+import Building from 'lucide-react-native/icons/building';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Palette from 'lucide-react-native/icons/palette';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {Labelled} from '../../components/Field';
-import {Person} from '../../components/Person';
 import {Row, Rows} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {Segmented} from '../../components/Segmented';
@@ -15,17 +19,44 @@ import type {ScreenProps} from '../../navigation/routes';
 import {preferencesChanged} from '../../store/preferencesSlice';
 import {useAppDispatch} from '../../store/store';
 import {SignOutRow} from '../sync/components/SignOutRow';
+import {DeletionNotice} from './components/DeletionNotice';
 
 const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 
 export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactNode {
   const {t} = useTranslation('settings');
   const dispatch = useAppDispatch();
-  const {profile} = useMe();
+  const {profile, facility} = useMe();
   return (
     <Screen title={t('title')}>
+      <DeletionNotice />
       <Card>
-        <Person name={profile.displayName} detail={profile.email} />
+        <Rows>
+          <Row
+            icon={UserRound}
+            title={t('profile.title')}
+            detail={profile.displayName}
+            onPress={() => navigation.navigate('Profile')}
+          />
+          <Row
+            icon={KeyRound}
+            title={t('password.title')}
+            onPress={() => navigation.navigate('Password')}
+          />
+          {belongsTo(profile, 'admin') && (
+            <Row
+              icon={Building}
+              title={t('facility.title')}
+              detail={facility?.name}
+              onPress={() => navigation.navigate('Facility')}
+            />
+          )}
+          <Row
+            icon={Palette}
+            title={t('appearance.title')}
+            onPress={() => navigation.navigate('Appearance')}
+          />
+        </Rows>
       </Card>
       <Card>
         <Labelled label={t('units.title')}>
@@ -47,11 +78,14 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactNode
       </Card>
       <Card>
         <Rows>
-          <Row
-            icon={Palette}
-            title={t('appearance.title')}
-            onPress={() => navigation.navigate('Appearance')}
-          />
+          {!profile.deletionRequestedAt && (
+            <Row
+              destructive
+              icon={Trash}
+              title={t('deletion.action')}
+              onPress={() => navigation.navigate('DeleteData')}
+            />
+          )}
           <SignOutRow />
         </Rows>
       </Card>
