@@ -1,12 +1,6 @@
 import type {MotionSample} from '@plumbline/core';
-import {sumBy} from 'es-toolkit';
-import {
-  FLAT_ON_LEVEL_HINGE,
-  hingeSample,
-  swingBy,
-  type Hinge,
-  type Swing,
-} from '../../fakes/hingeMotion';
+import {clamp, sumBy} from 'es-toolkit';
+import {FLAT_ON_LEVEL_HINGE, hingeSample, type Hinge, type Swing} from '../../fakes/hingeMotion';
 import {benchSwitch} from '../bench/BenchSwitch';
 
 const INTERVAL_MS = 10;
@@ -24,9 +18,10 @@ let unfinished: Swing[] = [];
 export function tiltTo(degrees: number): void {
   const now = performance.now();
   const by = degrees - tiltDeg;
-  const swing = swingBy(by, now, SWING_MS);
+  // It sets off at full speed, so that a tap straight afterwards finds the phone moving.
+  const left: Swing = timeMs => by * (1 - clamp((timeMs - now) / SWING_MS, 0, 1)) ** 3;
   const recent = unfinished.filter(toGo => toGo(now - LONGEST_CATCH_UP_MS) !== 0);
-  unfinished = [...recent, timeMs => by - swing(timeMs)];
+  unfinished = [...recent, left];
   tiltDeg = degrees;
 }
 

@@ -1,7 +1,7 @@
-import {mayEditAssessment, romHistoryBefore, type Bundle} from '@plumbline/core';
+import {mayEditAssessment, parseRomKey, romHistoryBefore, type Bundle} from '@plumbline/core';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Lock from 'lucide-react-native/icons/lock';
-import {useMemo, type ReactNode} from 'react';
+import {useLayoutEffect, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/States';
@@ -9,12 +9,15 @@ import {WithClient} from '../../components/WithClient';
 import {useAssessmentDraft} from '../../hooks/assessments';
 import {useMe} from '../../hooks/me';
 import type {ScreenProps} from '../../navigation/routes';
+import {romCapture} from '../../store/romCaptureSlice';
+import {useAppDispatch} from '../../store/store';
 import {RomMeasuringView} from './RomMeasuringView';
 
 type Props = ScreenProps<'RomMeasure'>;
 
 function ClientRom({bundle, navigation, route}: Props & {bundle: Bundle}): ReactNode {
   const {t} = useTranslation('rom');
+  const dispatch = useAppDispatch();
   const {profile} = useMe();
   const {assessment, client, body, put} = useAssessmentDraft(
     bundle,
@@ -22,6 +25,14 @@ function ClientRom({bundle, navigation, route}: Props & {bundle: Bundle}): React
     route.params.assessmentId,
   );
   const history = useMemo(() => romHistoryBefore(bundle, assessment), [bundle, assessment]);
+
+  // An assessment that is opened for editing starts on one of its own values.
+  const [edited] = useState(
+    () => route.params.assessmentId && parseRomKey(body.measurements[0]?.key ?? ''),
+  );
+  useLayoutEffect(() => {
+    if (edited) dispatch(romCapture.targetChosen(edited));
+  }, [dispatch, edited]);
 
   if (!mayEditAssessment(profile, client, assessment)) {
     return (

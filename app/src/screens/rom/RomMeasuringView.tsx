@@ -10,13 +10,13 @@ import {
 import {Button, type ButtonProps} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
 import {Screen} from '../../components/Screen';
-import {Toggle} from '../../components/Toggles';
 import {useVoice} from '../../hooks/useVoice';
 import {romCapture} from '../../store/romCaptureSlice';
 import {useAppDispatch, useAppSelector} from '../../store/store';
 import {DialCard} from './components/DialCard';
 import {GuideCard} from './components/GuideCard';
-import {LiveFindings} from './components/LiveFindings';
+import {HandsFreeToggle} from './components/HandsFreeToggle';
+import {MovementFindings, VisitFindings} from './components/LiveFindings';
 import {MarksCard, OffStraightChoice} from './components/MarksCard';
 import {MeasuringDock} from './components/MeasuringDock';
 import {RomBars} from './components/RomBars';
@@ -55,6 +55,7 @@ export function RomMeasuringView({
   const meter = useSensorCapture(capture, actions, choosingSet);
   const {target, unsaved} = capture;
   const {marks, mark} = actions;
+  const handsFreeToggle = !capture.byHand && !meter.sensorMissing && <HandsFreeToggle />;
   // The results lie below the fold, so the dial and the dock are drawn first.
   const results = useDeferredValue(values, NOTHING_YET);
   const resultsHistory = useDeferredValue(history);
@@ -77,19 +78,13 @@ export function RomMeasuringView({
         {target.movement.rule === 'deficit' && <OffStraightChoice marks={marks} mark={mark} />}
       </TargetCard>
       <DialCard {...{capture, actions, meter, values, history}} />
+      {actions.settled && <MovementFindings movement={target.movement} values={values} />}
       <GuideCard capture={capture} sensorMissing={meter.sensorMissing} onByHand={setByHand} />
       <MarksCard marks={marks} mark={mark}>
-        {!capture.byHand && !meter.sensorMissing && (
-          <Toggle
-            label={t('rom:handsFree.label')}
-            detail={t('rom:handsFree.detail')}
-            value={capture.handsFree}
-            onChange={on => dispatch(romCapture.handsFreeSet(on))}
-          />
-        )}
+        {handsFreeToggle}
       </MarksCard>
       {values.length > 0 && !actions.settled && <Button variant="card" {...finish} />}
-      <LiveFindings values={results} />
+      <VisitFindings values={results} />
       <RomBars values={results} history={resultsHistory} />
 
       {choosingSet && (
@@ -97,8 +92,9 @@ export function RomMeasuringView({
           capture={capture}
           values={values}
           lastVisit={history.lastVisit}
-          onClose={() => setChoosingSet(false)}
-        />
+          onClose={() => setChoosingSet(false)}>
+          {handsFreeToggle}
+        </SetsSheet>
       )}
       {unsaved?.stage === 'asking' && (
         <Dialog

@@ -68,7 +68,8 @@ export function useRomValues(
       dispatch(romCapture.saveFailed());
       return;
     }
-    const run = capture.set ?? (capture.handsFree ? romTargetsOf(movement) : []);
+    const ownSet = capture.set?.some(each => each.key === key) ? capture.set : null;
+    const run = ownSet ?? (capture.handsFree ? romTargetsOf(movement) : []);
     dispatch(romCapture.valueSaved(nextRomTarget(run, target, values) ?? target));
     showToast(voice.t('rom:savedValue', {name, angle: angleWords(movement, value, voice)}), undo);
   }

@@ -49,7 +49,7 @@ export function createRomMeter(keptBias: MotionVector | null): RomMeter {
   let hasGyroscope = false;
   let restOffered = false;
   let spell: {steady: boolean; since: number} | null = null;
-  let tap: {step: MeterStep; until: number} | null = null;
+  let tap: {step: MeterStep; at: number} | null = null;
   /** `captured` lasts until the phone has left the end position, which must not become the next Zero. */
   let phase: 'idle' | 'zeroed' | 'captured' = 'idle';
   let stirred = false;
@@ -96,10 +96,11 @@ export function createRomMeter(keptBias: MotionVector | null): RomMeter {
     const held = dueStep ? (now - (holdingSince ?? now)) / HANDS_FREE_HOLD_MS[dueStep] : 0;
 
     let event: MeterEvent | null = null;
-    if (tap && now > tap.until) {
+    if (tap && now - tap.at > TAP_PATIENCE_MS) {
       tap = null;
       event = {kind: 'refused', reason: 'unsteady'};
-    } else if (tap && steady) {
+    } else if (tap && steady && fedAt >= tap.at) {
+      // Samples queue up behind a tap, so it is judged only once they have come in.
       event = take(tap.step, reading);
     } else if (dueStep && held >= 1) {
       event = take(dueStep, reading);
@@ -127,7 +128,7 @@ export function createRomMeter(keptBias: MotionVector | null): RomMeter {
     request: (step, now) => {
       // If a new Zero is refused, the old one must not stand in for it.
       if (step === 'zero') dropZero();
-      tap = {step, until: now + TAP_PATIENCE_MS};
+      tap = {step, at: now};
     },
     reset: () => {
       tap = null;

@@ -18,6 +18,8 @@ export interface TrackedSample extends MotionSample {
 
 const FEWEST_SAMPLES = 5;
 const MAX_VARIANCE_DEG2 = 1;
+/** The first moments of a movement hardly raise the variance, so the speed is checked too. */
+const MAX_SPEED_DEG_PER_S = 40;
 /** In m/s². A hand that holds still sways by about 0.3, and may sway more if the gyroscope vouches for it. */
 const MAX_SHAKE = {withGyroscope: 1.5, without: 0.6};
 
@@ -39,8 +41,15 @@ function hasLiveGyroscope(window: TrackedSample[]): boolean {
   );
 }
 
+function latestSpeed(window: TrackedSample[]): number {
+  const [before, last] = window.slice(-2);
+  if (!before || !last) return Infinity;
+  const degrees = vec3.distance(before.turned, last.turned) * DEGREES_PER_RADIAN;
+  return (1000 * degrees) / (last.timeMs - before.timeMs);
+}
+
 export function isSteadyWindow(window: TrackedSample[]): boolean {
-  if (window.length < FEWEST_SAMPLES) return false;
+  if (window.length < FEWEST_SAMPLES || latestSpeed(window) >= MAX_SPEED_DEG_PER_S) return false;
   const turnSpread = spreadOf(window.map(sample => sample.turned)) * DEGREES_PER_RADIAN;
   if (turnSpread ** 2 >= MAX_VARIANCE_DEG2) return false;
   const shake = spreadOf(window.map(sample => sample.fixedAcceleration));

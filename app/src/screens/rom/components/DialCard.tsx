@@ -43,6 +43,17 @@ function Reference({
   );
 }
 
+/** It keeps room for two lines, so that the card does not jump from step to step. */
+function Step({text}: {text: string}): ReactNode {
+  return (
+    <View className="min-h-[36px] justify-center">
+      <Text variant="label" aria-live="polite" className="text-center">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 /** The string that says what to do next. */
 function stepKey({target, zeroed, upperReading}: RomCapture): string {
   const {method, region} = target.movement;
@@ -122,9 +133,9 @@ export function DialCard({capture, actions, meter, values, history}: Props): Rea
               label={t(meter.sensorMissing ? 'rom:noSensor' : 'rom:byHand.chip')}
             />
           </Reading>
-          <Text variant="caption" className="min-h-[36px] text-center">
-            {t(movement.method === 'subtract' ? 'rom:byHand.subtract' : 'rom:byHand.step')}
-          </Text>
+          <Step
+            text={t(movement.method === 'subtract' ? 'rom:byHand.subtract' : 'rom:byHand.step')}
+          />
         </>
       );
     }
@@ -140,13 +151,7 @@ export function DialCard({capture, actions, meter, values, history}: Props): Rea
         {problem ? (
           <Notice tone="severe" text={t(`rom:problems.${problem}`)} />
         ) : (
-          <Text
-            variant="caption"
-            colour="ink"
-            aria-live="polite"
-            className="min-h-[36px] text-center">
-            {t(stepKey(capture), {then, upper: capture.upperReading})}
-          </Text>
+          <Step text={t(stepKey(capture), {then, upper: capture.upperReading})} />
         )}
       </>
     );

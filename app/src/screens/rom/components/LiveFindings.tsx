@@ -1,7 +1,15 @@
-import {evaluateRom, severityRank, type Measurement} from '@plumbline/core';
-import {sortBy} from 'es-toolkit';
+import {
+  evaluateRom,
+  romTargetsOf,
+  severityRank,
+  type FindingDraft,
+  type Measurement,
+  type RomMovement,
+} from '@plumbline/core';
+import {intersectionBy, isEqual, sortBy} from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {memo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {BodyMap} from '../../../components/BodyMap';
 import {Card} from '../../../components/Card';
 import {Chip} from '../../../components/Chip';
@@ -10,44 +18,67 @@ import {Notice} from '../../../components/States';
 import {useVoice} from '../../../hooks/useVoice';
 import {romFindingWords} from '../wording';
 
-/** What the rules make of the values taken so far, worst first. */
-export const LiveFindings = memo(function LiveFindings({
+const FindingRow = memo(function FindingRow({finding}: {finding: FindingDraft}) {
+  const voice = useVoice();
+  const {t} = voice;
+  const {title, detail, check} = romFindingWords(finding, voice);
+  return (
+    <Row
+      title={title}
+      detail={`${detail}\n${t('rom:findings.check', {tissues: check})}`}
+      trailing={<Chip tone={finding.severity} label={t(`severity.${finding.severity}`)} />}
+    />
+  );
+}, isEqual);
+
+function WorstFirst({findings}: {findings: FindingDraft[]}): ReactNode {
+  return (
+    <Rows>
+      {sortBy(findings, [({severity}) => -severityRank(severity)]).map(finding => (
+        <FindingRow key={finding.topic} finding={finding} />
+      ))}
+    </Rows>
+  );
+}
+
+/** What the movement just measured gives, if anything. */
+export function MovementFindings({
+  movement,
+  values,
+}: {
+  movement: RomMovement;
+  values: Measurement[];
+}): ReactNode {
+  const {findings} = evaluateRom(intersectionBy(values, romTargetsOf(movement), ({key}) => key));
+  if (findings.length === 0) return null;
+  return (
+    <Card>
+      <WorstFirst findings={findings} />
+    </Card>
+  );
+}
+
+export const VisitFindings = memo(function VisitFindings({
   values,
 }: {
   values: Measurement[];
 }): ReactNode {
-  const voice = useVoice();
-  const {t} = voice;
+  const {t} = useTranslation('rom');
   if (values.length === 0) return null;
-  const findings = sortBy(evaluateRom(values).findings, [({severity}) => -severityRank(severity)]);
-  if (findings.length === 0) {
-    return (
-      <Card title={t('rom:findings.title')}>
-        <Notice tone="good" icon={CircleCheck} text={t('rom:findings.none')} />
-      </Card>
-    );
-  }
+  const {findings} = evaluateRom(values);
   return (
-    <Card title={t('rom:findings.title')}>
-      <Rows>
-        {findings.map(finding => {
-          const {title, detail, check} = romFindingWords(finding, voice);
-          return (
-            <Row
-              key={finding.topic}
-              title={title}
-              detail={`${detail}\n${t('rom:findings.check', {tissues: check})}`}
-              trailing={
-                <Chip tone={finding.severity} label={t(`common:severity.${finding.severity}`)} />
-              }
-            />
-          );
-        })}
-      </Rows>
-      <BodyMap
-        label={t('rom:findings.map')}
-        marks={findings.map(({region, side, severity}) => ({region, side, tone: severity}))}
-      />
+    <Card title={t('findings.title')}>
+      {findings.length === 0 ? (
+        <Notice tone="good" icon={CircleCheck} text={t('findings.none')} />
+      ) : (
+        <>
+          <BodyMap
+            label={t('findings.map')}
+            marks={findings.map(({region, side, severity}) => ({region, side, tone: severity}))}
+          />
+          <WorstFirst findings={findings} />
+        </>
+      )}
     </Card>
   );
 });

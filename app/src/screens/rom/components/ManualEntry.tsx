@@ -3,7 +3,6 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Field} from '../../../components/Field';
-import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
 import type {RomCapture} from '../../../store/romCaptureSlice';
 import type {RomValueActions} from '../useRomValues';
 
@@ -21,7 +20,6 @@ export function ManualEntry({capture, actions, text, onChange}: Props): ReactNod
   const {movement} = capture.target;
   const {offStraight} = actions.marks;
   const isSaving = capture.unsaved?.stage === 'saving';
-  useLeaveGuard({isDirty: text.trim() !== '', isSubmitting: isSaving});
 
   const checked = checkTypedRom(movement, text, offStraight);
   const problem = refusedText === text ? checked.problems?.angle : undefined;

@@ -4,6 +4,7 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, type ButtonProps} from '../../../components/Button';
+import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
 import {romCapture, type RomCapture} from '../../../store/romCaptureSlice';
 import {useAppDispatch} from '../../../store/store';
 import type {Meter} from '../useMeter';
@@ -27,6 +28,11 @@ export function MeasuringDock({capture, actions, meter, values, finish}: Props):
   const {target, unsaved, savedCount} = capture;
   // Typing lasts until it is saved, also if the side is only chosen afterwards.
   const [typed, setTyped] = useState({savedCount, text: ''});
+  const text = typed.savedCount === savedCount ? typed.text : '';
+  useLeaveGuard({
+    isDirty: text.trim() !== '' || unsaved?.stage === 'failed',
+    isSubmitting: unsaved?.stage === 'saving',
+  });
 
   if (actions.settled) {
     const otherSide = nextRomTarget(romTargetsOf(target.movement), target, values);
@@ -49,8 +55,8 @@ export function MeasuringDock({capture, actions, meter, values, finish}: Props):
       <ManualEntry
         capture={capture}
         actions={actions}
-        text={typed.savedCount === savedCount ? typed.text : ''}
-        onChange={text => setTyped({savedCount, text})}
+        text={text}
+        onChange={edited => setTyped({savedCount, text: edited})}
       />
     );
   }

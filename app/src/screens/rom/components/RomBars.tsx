@@ -7,7 +7,7 @@ import {
   type RomHistory,
   type RomTarget,
 } from '@plumbline/core';
-import {compact, isEqual} from 'es-toolkit';
+import {compact, isEqual, upperFirst} from 'es-toolkit';
 import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
@@ -57,7 +57,7 @@ function barOf(
     figure: angleWords(movement, taken.value, voice),
     share: Math.max(0.03, shareOf(scale, taken.value)),
     tone: verdict ? verdictTone(verdict) : 'accent',
-    note: compact(notes).join(' · '),
+    note: upperFirst(compact(notes).join(' · ')),
   };
 }
 

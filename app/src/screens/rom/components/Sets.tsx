@@ -5,7 +5,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Repeat from 'lucide-react-native/icons/repeat';
 import User from 'lucide-react-native/icons/user';
 import Zap from 'lucide-react-native/icons/zap';
-import type {ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -55,7 +55,8 @@ export function SetsSheet({
   values,
   lastVisit,
   onClose,
-}: Props & {lastVisit: RomTarget[]; onClose: () => void}): ReactNode {
+  children,
+}: Props & PropsWithChildren<{lastVisit: RomTarget[]; onClose: () => void}>): ReactNode {
   const {t} = useTranslation('rom');
   const dispatch = useAppDispatch();
   const sets = {...ROM_SETS, lastVisit};
@@ -81,6 +82,7 @@ export function SetsSheet({
           />
         ))}
       </Rows>
+      {children}
       {capture.set && (
         <Button variant="quiet" label={t('sets.leave')} onPress={() => choose(null)} />
       )}
