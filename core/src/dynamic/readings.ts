@@ -1,13 +1,12 @@
 import {bendAt, riseOf} from '../posture/geometry';
 import {
-  VIEW_DIRECTIONS,
   gradedFigure,
-  isSideView,
   pathThrough,
   type MarkedPicture,
   type PictureLimits,
   type PictureReading,
 } from '../posture/picture';
+import {VIEW_DIRECTIONS, isSideView} from '../posture/views';
 import type {DynamicTest, MediaView, Side} from '../records';
 
 export const DYNAMIC_LIMITS = {

@@ -3,11 +3,8 @@ export * from './level';
 export * from './overlay';
 export {
   NO_MARKUP,
-  crossedLandmarks,
-  isSideView,
   markedMediaOf,
   markupOf,
-  uncrossedLandmarks,
   type MarkedMedia,
   type MarkedPicture,
   type Markup,
@@ -15,3 +12,4 @@ export {
 } from './picture';
 export * from './readings';
 export * from './rules';
+export {crossedLandmarks, isSideView, uncrossedLandmarks} from './views';

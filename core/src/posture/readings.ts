@@ -2,14 +2,13 @@ import {maxBy} from 'es-toolkit';
 import type {MediaView} from '../records';
 import {bendAt, riseOf} from './geometry';
 import {
-  VIEW_DIRECTIONS,
   gradedFigure,
-  isSideView,
   pathThrough,
   type MarkedPicture,
   type PictureLimits,
   type PictureReading,
 } from './picture';
+import {VIEW_DIRECTIONS, isSideView} from './views';
 
 /** From head to foot. Those without limits are shown but never graded. */
 export const POSTURE_LIMITS = {

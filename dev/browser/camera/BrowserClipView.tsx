@@ -3,15 +3,8 @@ import {noop} from 'es-toolkit';
 import {useEffect, useRef, type ReactNode} from 'react';
 import {clipFactsOf} from './readCaptured';
 
-export function BrowserClipView({
-  uri,
-  positionMs,
-  playing = false,
-  onLoad,
-  onProgress,
-  onEnd,
-  onError,
-}: ClipViewProps): ReactNode {
+export function BrowserClipView({uri, positionMs, playing, ...events}: ClipViewProps): ReactNode {
+  const {onLoad, onProgress, onEnd, onError} = events;
   const player = useRef<HTMLVideoElement>(null);
 
   useEffect(() => {

@@ -9,8 +9,12 @@ export function CameraControls(): ReactNode {
       <h3>Camera</h3>
       <p>The camera shoots these drawn samples. Save one to try an import.</p>
       <div style={{display: 'flex', flexWrap: 'wrap', gap: '2px 12px'}}>
-        {[...SAMPLES.photo, ...SAMPLES.video].map(({label, url}) => (
-          <a key={url} href={url} download style={{color: '#0a66d0', textDecoration: 'underline'}}>
+        {[...SAMPLES.photo, ...SAMPLES.video].map(({label, file, url}) => (
+          <a
+            key={file}
+            href={url}
+            download={file}
+            style={{color: '#0a66d0', textDecoration: 'underline'}}>
             {label}
           </a>
         ))}

@@ -16,7 +16,7 @@ export async function standInCameraApp(kind: CapturedFile['kind']): Promise<Capt
       <h3>Stand-in camera</h3>
       <div className="buttons">
         {SAMPLES[kind].map(({label, url}) => (
-          <button key={url} value={url}>
+          <button key={label} value={label}>
             {kind === 'photo' ? (
               <img src={url} alt="" style={PREVIEW} />
             ) : (
@@ -33,6 +33,6 @@ export async function standInCameraApp(kind: CapturedFile['kind']): Promise<Capt
   await new Promise(resolve => dialog.addEventListener('close', resolve));
   root.unmount();
   dialog.remove();
-  const chosen = SAMPLES[kind].find(({url}) => url === dialog.returnValue);
+  const chosen = SAMPLES[kind].find(({label}) => label === dialog.returnValue);
   return chosen ? captureSample(chosen, kind) : null;
 }

@@ -1,12 +1,21 @@
 import type {CapturedFile} from '@plumbline/app/src/native/files/parts';
+import {noop} from 'es-toolkit';
 import {readCaptured} from './readCaptured';
 
 interface Sample {
   label: string;
+  file: string;
   url: string;
 }
 
-const sample = (label: string, file: string): Sample => ({label, url: `/samples/${file}`});
+function sample(label: string, file: string): Sample {
+  const entry = {label, file, url: `/samples/${file}`};
+  // Kept in memory from the start, because a camera goes on working with the network off.
+  fetch(entry.url, {priority: 'low'})
+    .then(async answer => (entry.url = URL.createObjectURL(await answer.blob())))
+    .catch(noop);
+  return entry;
+}
 
 /** Drawn by dev/samples. */
 export const SAMPLES: Record<CapturedFile['kind'], Sample[]> = {

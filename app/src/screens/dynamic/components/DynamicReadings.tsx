@@ -1,10 +1,4 @@
-import {
-  dynamicMetricsOf,
-  readDynamic,
-  type MarkedPicture,
-  type MediaView,
-  type Side,
-} from '@plumbline/core';
+import {dynamicMetricsOf, readDynamic, type MarkedPicture, type Side} from '@plumbline/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Rows} from '../../../components/Row';
@@ -21,14 +15,14 @@ interface Props {
 export function DynamicReadings({clips, side, children}: Props): ReactNode {
   const {t} = useTranslation('dynamic');
   const format = useFormat();
-  const rowsOf = (clip: MarkedPicture, view: MediaView = clip.view): ReactNode[] =>
-    dynamicMetricsOf(view, side).map(({metric, side: leg}) => {
+  const rowsOf = (clip: MarkedPicture): ReactNode[] =>
+    dynamicMetricsOf(clip.view, side).map(({metric, side: leg}) => {
       const reading = readDynamic(clip, side).find(
         other => other.metric === metric && other.side === leg,
       );
       return (
         <ReadingRow
-          key={`${view}.${metric}.${leg}`}
+          key={`${clip.view}.${metric}.${leg}`}
           name={t(`metrics.${metric}`, {context: leg})}
           figure={
             reading &&
@@ -43,7 +37,7 @@ export function DynamicReadings({clips, side, children}: Props): ReactNode {
     });
   return (
     <Rows>
-      {clips.flatMap(clip => rowsOf(clip))}
+      {clips.flatMap(rowsOf)}
       {children}
     </Rows>
   );

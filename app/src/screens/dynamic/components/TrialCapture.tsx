@@ -10,10 +10,10 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {Dialog} from '../../../components/Dialog';
 import {Row, Rows} from '../../../components/Row';
 import {Screen} from '../../../components/Screen';
 import {Segmented} from '../../../components/Segmented';
-import {Notice} from '../../../components/States';
 import type {AssessmentDraft} from '../../../hooks/assessments';
 import {showCaptureFailure, useCameraAccess} from '../../../hooks/camera';
 import {useDevice} from '../../../native/device';
@@ -130,7 +130,6 @@ export function TrialCapture({
           options={SLOTS.map(value => ({value, label: t(`posture:video.names.${value}`)}))}
           onChange={setSlot}
         />
-        <Notice tone="severe" text={arrival.refusal} />
         {arrival.file && (
           <ClipCheck
             file={arrival.file}
@@ -178,6 +177,9 @@ export function TrialCapture({
       )}
       <Checklist draft={draft} />
       {!clip && draft.isStored && <Button {...review} variant="card" />}
+      {arrival.refusal !== undefined && (
+        <Dialog title={t('notAdded')} message={arrival.refusal} onClose={() => setArrival({})} />
+      )}
     </Screen>
   );
 }

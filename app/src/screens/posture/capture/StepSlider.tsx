@@ -20,6 +20,8 @@ interface Props {
 /** A slider for the rough place, between two buttons for the exact one. */
 export function StepSlider({label, value, least, most, down, up, onChange}: Props): ReactNode {
   const {colours} = useTheme();
+  // The slider takes a value of 0 for none at all, so its own scale starts at 1.
+  const shift = 1 - least;
   return (
     <View className="flex-row items-center gap-2">
       <IconButton
@@ -33,12 +35,12 @@ export function StepSlider({label, value, least, most, down, up, onChange}: Prop
         aria-valuemin={least}
         aria-valuemax={most}
         aria-valuenow={value}
-        minimumValue={least}
-        maximumValue={most}
+        minimumValue={least + shift}
+        maximumValue={most + shift}
         step={1}
         tapToSeek
-        value={value}
-        onValueChange={moved => moved !== value && onChange(moved)}
+        value={value + shift}
+        onValueChange={moved => moved !== value + shift && onChange(moved - shift)}
         thumbTintColor={colours.accent}
         minimumTrackTintColor={least < 0 ? colours.line : colours.accent}
         maximumTrackTintColor={colours.line}

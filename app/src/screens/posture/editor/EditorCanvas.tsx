@@ -58,7 +58,7 @@ export function EditorCanvas({
           collapsable={false}
           style={StyleSheet.absoluteFill}>
           <Animated.View style={[StyleSheet.absoluteFill, zooming.pictureStyle]}>
-            <PictureLayer {...framing} zoom={WHOLE_PICTURE} />
+            <PictureLayer enlargeable {...framing} zoom={WHOLE_PICTURE} />
           </Animated.View>
           <Animated.View style={[StyleSheet.absoluteFill, zooming.overlayStyle]}>
             <OverlayLayer framing={framing} overlay={overlay} selected={selected} />

@@ -41,7 +41,7 @@ export function Magnifier({
       <View
         style={{...stage, left: RADIUS - stage.width / 2, top: RADIUS - stage.height / 2}}
         className="absolute">
-        <PictureLayer {...framing} zoom={centredOn({x, y}, POWER, framing)} />
+        <PictureLayer enlargeable {...framing} zoom={centredOn({x, y}, POWER, framing)} />
       </View>
       <View className="absolute">
         <Svg width={2 * RADIUS} height={2 * RADIUS}>

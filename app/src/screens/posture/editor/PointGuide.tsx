@@ -1,14 +1,14 @@
 import type {MediaView} from '@plumbline/core';
 import Check from 'lucide-react-native/icons/check';
-import {useMemo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {Figure} from '../../../components/Figure';
 import {IconBadge} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import type {Editing} from './editing';
-import {pointHint, pointPose, pointTitle} from './pointNames';
+import {PointFigure} from './PointFigure';
+import {pointHint, pointTitle} from './pointNames';
 
 interface Props {
   editing: Editing;
@@ -19,10 +19,9 @@ interface Props {
 /** Says which point comes next, and shows it on a small figure. */
 export function PointGuide({editing: {names, target, markup}, view, onSkip}: Props): ReactNode {
   const {t} = useTranslation('posture');
-  const pose = useMemo(() => target && pointPose(target, view), [target, view]);
   const total = names.length;
 
-  if (!target || !pose) {
+  if (!target) {
     return (
       <View className="flex-row items-center gap-3 px-2">
         <IconBadge shape={Check} tone="good" size={44} />
@@ -35,9 +34,7 @@ export function PointGuide({editing: {names, target, markup}, view, onSkip}: Pro
   }
   return (
     <View className="flex-row items-center gap-3 pr-1">
-      <View style={{transform: [{scaleX: view === 'left' ? -1 : 1}]}}>
-        <Figure pose={pose} width={54} height={84} />
-      </View>
+      <PointFigure name={target} view={view} />
       <View aria-live="polite" className="flex-1">
         <Text variant="chip" colour="accent">
           {t('editor.step', {step: names.indexOf(target) + 1, total})}

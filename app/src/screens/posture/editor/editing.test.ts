@@ -26,3 +26,10 @@ it('undoes a whole slide of Straighten in one step', () => {
   const marked = tap(start);
   expect([0.5, 1, 1.5].reduce(turned, marked).before).toBe(marked);
 });
+
+it('selects a point that is only touched, and changes nothing that would be saved', () => {
+  const marked = tap(tap(start));
+  const touched = placed(marked, {name: 'hip', x: 0.5 + 1e-12, y: 0.5});
+  expect(touched.selected).toBe('hip');
+  expect(touched.markup).toBe(marked.markup);
+});

@@ -34,7 +34,11 @@ const otherPoints = ({markup}: Editing, name: string): Landmark[] =>
 
 export function placed(now: Editing, {name, x, y}: Landmark): Editing {
   const stored = (share: number): number => round(clamp(share, 0, 1), 6);
-  const next = withPoints(now, [...otherPoints(now, name), {name, x: stored(x), y: stored(y)}]);
+  const isOnlyTouched = now.markup.points.some(
+    point => point.name === name && Math.hypot(point.x - x, point.y - y) < 1e-6,
+  );
+  const points = [...otherPoints(now, name), {name, x: stored(x), y: stored(y)}];
+  const next = isOnlyTouched ? now : withPoints(now, points);
   const target = name === now.target ? nextOpen(now.names, next.markup, name) : now.target;
   return {...next, target, selected: name};
 }

@@ -25,14 +25,19 @@ const STILL = {x: 0, y: 0};
 export function useZoom(stage: PictureSize, {width, height}: PictureSize): Zooming {
   const [zoom, setZoom] = useState(WHOLE_PICTURE);
   const live = useSharedValue(WHOLE_PICTURE);
+  const focus = useSharedValue(STILL);
   const fitted = useMemo(() => fittedSize(stage, {width, height}), [stage, width, height]);
 
   const gesture = useMemo(
     () =>
       Gesture.Simultaneous(
         Gesture.Pinch()
-          .onChange(({focalX, focalY, scaleChange}) => {
-            const enlarged = pinched(live.get(), {x: focalX, y: focalY}, scaleChange, stage);
+          // The pinch's own focal point is measured from the page in a browser, not from the stage.
+          .onTouchesMove(({allTouches: [one, other]}) => {
+            if (one && other) focus.set({x: (one.x + other.x) / 2, y: (one.y + other.y) / 2});
+          })
+          .onChange(({scaleChange}) => {
+            const enlarged = pinched(live.get(), focus.get(), scaleChange, stage);
             live.set(slid(enlarged, STILL, stage, fitted));
           })
           .onEnd(() => scheduleOnRN(setZoom, live.get())),

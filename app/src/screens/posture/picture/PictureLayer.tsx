@@ -10,7 +10,12 @@ export interface ShownFraming extends Framing {
 }
 
 /** The photo, or the clip's marked frame, straightened and laid on the stage. */
-export function PictureLayer({stage, picture, zoom}: ShownFraming): ReactNode {
+export function PictureLayer({
+  stage,
+  picture,
+  zoom,
+  enlargeable = false,
+}: ShownFraming & {enlargeable?: boolean}): ReactNode {
   const {ClipView} = useDevice();
   const {uri, kind, frameMs, straightenDeg} = picture;
   if (!uri) return null;
@@ -39,7 +44,7 @@ export function PictureLayer({stage, picture, zoom}: ShownFraming): ReactNode {
           source={uri}
           contentFit="contain"
           cachePolicy="memory"
-          allowDownscaling={false}
+          allowDownscaling={!enlargeable}
           style={StyleSheet.absoluteFill}
         />
       )}
