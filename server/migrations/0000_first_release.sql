@@ -122,10 +122,7 @@ CREATE TABLE "clients" (
 	"first_package_ends_on" date,
 	"renewed" boolean NOT NULL,
 	"active_days" date[] NOT NULL,
-	"booked_days" date[] NOT NULL,
-	"attended_days" date[] NOT NULL,
-	"no_show_days" date[] NOT NULL,
-	"cancelled_days" date[] NOT NULL,
+	"booking_codes" integer[] NOT NULL,
 	"derived_in_zone" text NOT NULL
 );
 --> statement-breakpoint
