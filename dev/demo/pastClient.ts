@@ -1,5 +1,5 @@
 import {ADULT_AGE, type Region} from '@plumbline/core';
-import type {Chance} from '../../test/support/chance';
+import type {Chance} from './chance';
 import type {Demo} from './demo';
 import type {StoryClient} from './story';
 
@@ -33,6 +33,7 @@ const SITES = Object.entries(COMPLAINTS).flatMap(([region, [weight]]) =>
   Array<Region>(weight).fill(region as Region),
 );
 
+const RENEWAL_CHANCE = 0.62;
 const PACKAGES = [
   {sessions: 5, amount: 37_500},
   {sessions: 8, amount: 56_000},
@@ -56,23 +57,25 @@ function addVisits(
 ): number {
   const time = `${String(7 + (number % 13)).padStart(2, '0')}:00`;
   const method = chance.weighted({card: 6, transfer: 3, cash: 1});
-  let sessionsLeft = 0;
-  for (let daysAgo = joinedDaysAgo; daysAgo > -14; daysAgo -= 7) {
-    if (sessionsLeft === 0) {
-      const buys = daysAgo === joinedDaysAgo || (daysAgo > 0 && chance.random() < 0.64);
-      if (!buys) return Math.max(daysAgo + 7, joinedDaysAgo % 7);
-      const bought = chance.pick(PACKAGES);
-      client.add(
-        'payments',
-        {...bought, currency: facility.currency, date: dayAgo(daysAgo), method},
-        daysAgo,
-      );
-      sessionsLeft = bought.sessions;
-    }
+  function buySessions(daysAgo: number): number {
+    const bought = chance.pick(PACKAGES);
+    client.add(
+      'payments',
+      {...bought, currency: facility.currency, date: dayAgo(daysAgo), method},
+      daysAgo,
+    );
+    return bought.sessions;
+  }
+
+  let sessionsLeft = buySessions(joinedDaysAgo);
+  for (let daysAgo = joinedDaysAgo; daysAgo > -14 && sessionsLeft > 0; daysAgo -= 7) {
     const attendance =
       daysAgo < 0 ? 'booked' : chance.weighted({attended: 26, no_show: 2, cancelled: 3});
     client.add('bookings', {start: timeAgo(daysAgo, time), durationMin: 50, attendance});
     if (attendance !== 'cancelled') sessionsLeft--;
+    if (sessionsLeft > 0 || daysAgo < 0) continue;
+    if (chance.random() > RENEWAL_CHANCE) return daysAgo;
+    sessionsLeft = buySessions(daysAgo);
   }
   return joinedDaysAgo % 7;
 }

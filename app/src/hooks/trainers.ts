@@ -19,6 +19,12 @@ export function useStaff(): UseQueryResult<StaffMember[]> {
   });
 }
 
+/** Empty until the list has come, and for anyone who is not, or no longer, the admin. */
+export function useKnownStaff(): StaffMember[] {
+  const {data = [], isEnabled} = useStaff();
+  return isEnabled ? data : [];
+}
+
 interface StaffCommands {
   send: (trainerId: string, command: StaffCommand) => Promise<void>;
   reassign: (clientId: string, trainerId: string) => Promise<void>;

@@ -2,7 +2,7 @@ import {toInstant} from '@plumbline/core';
 import {profiles} from '@plumbline/server/auth/tables';
 import {eq} from 'drizzle-orm';
 import {range} from 'es-toolkit';
-import {chanceFrom} from '../../../test/support/chance';
+import {chanceFrom} from '../chance';
 import type {Demo} from '../demo';
 import {addPastClient} from '../pastClient';
 
@@ -37,7 +37,7 @@ export async function addHistory(demo: Demo): Promise<void> {
   ];
 
   for (const number of range(CLIENTS)) {
-    const chance = chanceFrom('history', number);
+    const chance = chanceFrom('client', number);
     const spread = Math.ceil(DAYS * ((number + chance.random() * 3) / (CLIENTS + 3)) ** 1.45);
     // Visits are weekly, and today's diary belongs to the cast.
     const joinedDaysAgo = spread % 7 === 0 ? spread - 1 : spread;

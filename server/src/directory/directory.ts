@@ -7,7 +7,7 @@ import {
   type DirectoryFilter,
   type DirectoryPage,
 } from '@plumbline/core';
-import {and, eq, like, sql} from 'drizzle-orm';
+import {and, like, lte, not, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import type {StaffCaller} from '../auth/guard';
 import {clients} from '../records/tables';
@@ -41,21 +41,19 @@ export async function readDirectoryPage(
   }: DirectoryFilter & {cursor?: Place; limit: number},
 ): Promise<DirectoryPage> {
   const today = dayIn(clock.now(), caller.facility.timeZone);
-  const statusToday = sql<
-    DirectoryEntry['status']
-  >`case when ${clients.lapsesOn} <= ${today} then 'lapsed' else 'active' end`;
+  const hasLapsed = lte(clients.lapsesOn, today);
   const {id, sortName, name, birthDate, sex, firstRegisteredAt} = clients;
   const rows = await db
     .select({
       ...{id, sortName, name, birthDate, sex, firstRegisteredAt},
       trainerId: clients.trainerId,
-      status: statusToday,
+      status: sql<DirectoryEntry['status']>`case when ${hasLapsed} then 'lapsed' else 'active' end`,
     })
     .from(clients)
     .where(
       and(
         visibleClients(caller, trainerId),
-        status && eq(statusToday, status),
+        status && (status === 'lapsed' ? hasLapsed : not(hasLapsed)),
         cursor && sql`(${sortName}, ${id}) > (${cursor.sortName}, ${cursor.id})`,
         ...searchTerms(search).map(term => like(clients.searchText, containing(term))),
       ),

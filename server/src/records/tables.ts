@@ -53,11 +53,7 @@ export const clients = pgTable(
     firstPackageEndsOn: date(),
     renewed: boolean().notNull(),
     activeDays: date().array().notNull(),
-    // The day of each booking with that mark, in order.
-    bookedDays: date().array().notNull(),
-    attendedDays: date().array().notNull(),
-    noShowDays: date().array().notNull(),
-    cancelledDays: date().array().notNull(),
+    bookingCodes: integer().array().notNull(),
     derivedInZone: text().notNull(),
   },
   table => [

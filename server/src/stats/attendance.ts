@@ -1,60 +1,34 @@
-import type {Attendance, AttendanceCounts, Day, Stats} from '@plumbline/core';
+import {addDays, type AttendanceCounts, type Period, type Stats} from '@plumbline/core';
 import {sql} from 'drizzle-orm';
-import {groupBy, mapValues, sumBy} from 'es-toolkit';
+import {sumBy, uniq} from 'es-toolkit';
 import {clients} from '../records/tables';
-import {positionsOf, type Compared, type Scope} from './scope';
+import {bookingCodeOf, dayOfCode, firstCodeOn, forEachMark} from './bookingCodes';
+import type {Compared, Scope} from './scope';
 
-const DAYS_MARKED = {
-  booked: clients.bookedDays,
-  attended: clients.attendedDays,
-  no_show: clients.noShowDays,
-  cancelled: clients.cancelledDays,
-};
+type Days = Stats['attendanceByDay'];
 
-type Tally = {day: Day; mark: Attendance; count: number};
-
-async function tallyDays({db, covered, current}: Scope): Promise<Tally[]> {
-  const marks = Object.entries(DAYS_MARKED);
-  const slices = marks.map(([mark, days]) => {
-    const {before, through} = positionsOf(days, current);
-    return sql`${days}[${before} + 1 : ${through}] as ${sql.identifier(mark)}`;
-  });
-  const tallies = marks.map(
-    ([mark]) => sql`
-      select day, ${mark}::text as mark, count(*)::int
-      from (select unnest(${sql.identifier(mark)}) as day from in_period) days group by day`,
-  );
-  const {rows} = await db.execute<Tally>(sql`
-    with in_period as (select ${sql.join(slices, sql`, `)} from clients where ${covered})
-    ${sql.join(tallies, sql` union all `)} order by day`);
-  return rows;
-}
-
-async function totalBefore({db, covered, previous}: Scope): Promise<AttendanceCounts> {
-  const totals = mapValues(DAYS_MARKED, days => {
-    const {before, through} = positionsOf(days, previous);
-    return sql<number | null>`sum(${through} - ${before})::int`;
-  });
-  const [row] = await db.select(totals).from(clients).where(covered);
-  return mapValues(totals, (_, mark) => row?.[mark] ?? 0);
-}
-
-function countsOf(tallies: Tally[]): AttendanceCounts {
-  return mapValues(DAYS_MARKED, (_, mark) =>
-    sumBy(tallies, tally => (tally.mark === mark ? tally.count : 0)),
-  );
+async function tallyDays({db, covered}: Scope, {from, to}: Period): Promise<Days> {
+  const codes = clients.bookingCodes;
+  const before = sql`width_bucket(${firstCodeOn(from) - 1}::int, ${codes})`;
+  const through = sql`width_bucket(${firstCodeOn(addDays(to, 1)) - 1}::int, ${codes})`;
+  const {rows} = await db.execute<{code: number; count: number}>(sql`
+    select code, count(*)::int
+    from (select unnest(${codes}[${before} + 1 : ${through}]) as code from clients where ${covered}) coded
+    group by code order by code`);
+  const counts = new Map(rows.map(({code, count}) => [code, count]));
+  return uniq(rows.map(({code}) => dayOfCode(code))).map(day => ({
+    day,
+    counts: forEachMark(mark => counts.get(bookingCodeOf(day, mark)) ?? 0),
+  }));
 }
 
 export async function countAttendance(
   scope: Scope,
-): Promise<Compared<AttendanceCounts> & Pick<Stats, 'attendanceByDay'>> {
-  const [tallies, previous] = await Promise.all([tallyDays(scope), totalBefore(scope)]);
-  return {
-    current: countsOf(tallies),
-    previous,
-    attendanceByDay: Object.entries(groupBy(tallies, ({day}) => day)).map(([day, ofDay]) => ({
-      day,
-      counts: countsOf(ofDay),
-    })),
-  };
+): Promise<Compared<AttendanceCounts> & {attendanceByDay: Days}> {
+  const {current, previous} = scope;
+  const days = await tallyDays(scope, {from: previous.from, to: current.to});
+  const daysIn = ({from, to}: Period): Days => days.filter(({day}) => day >= from && day <= to);
+  const totalIn = (period: Period): AttendanceCounts =>
+    forEachMark(mark => sumBy(daysIn(period), ({counts}) => counts[mark]));
+  return {current: totalIn(current), previous: totalIn(previous), attendanceByDay: daysIn(current)};
 }

@@ -11,14 +11,16 @@ import {
 import {and, count, sql, type SQL} from 'drizzle-orm';
 import {range, sumBy} from 'es-toolkit';
 import {clients} from '../records/tables';
-import {countWhere, inPeriod, positionsOf, type Compared, type Scope} from './scope';
+import {countWhere, inPeriod, type Compared, type Scope} from './scope';
 
 const YEARS_COUNTED = 6;
 
-function wasActiveIn(period: Period): SQL {
-  const {before, through} = positionsOf(clients.activeDays, period);
+function wasActiveIn({from, to}: Period): SQL {
+  // `width_bucket` counts a sorted array's days up to a given one, by binary search.
+  const before = sql`width_bucket(${from}::date - 1, ${clients.activeDays})`;
+  const through = sql`width_bucket(${to}::date, ${clients.activeDays})`;
   // Nobody is active after lapsing for good, and that test is much the cheaper.
-  return sql`${clients.lapsesOn} > ${period.from} and ${through} > ${before}`;
+  return sql`${clients.lapsesOn} > ${from} and ${through} > ${before}`;
 }
 
 function countsIn(period: Period): Record<'joined' | 'active' | 'ended' | 'renewed', SQL<number>> {

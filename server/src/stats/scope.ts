@@ -19,14 +19,3 @@ export function inPeriod(day: Column, {from, to}: Period): SQL {
 export function countWhere(condition: SQL): SQL<number> {
   return sql`count(*) filter (where ${condition})`.mapWith(Number);
 }
-
-/**
- * How many of a sorted array's days lie before a period, and how many up to its end.
- * `width_bucket` finds each by binary search.
- */
-export function positionsOf(days: Column, {from, to}: Period): {before: SQL; through: SQL} {
-  return {
-    before: sql`width_bucket(${from}::date - 1, ${days})`,
-    through: sql`width_bucket(${to}::date, ${days})`,
-  };
-}

@@ -15,7 +15,7 @@ import {Person} from '../../components/Person';
 import {Row, Rows} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {useFacility, useMe} from '../../hooks/me';
-import {useStaff} from '../../hooks/trainers';
+import {useKnownStaff} from '../../hooks/trainers';
 import {useNavigate} from '../../navigation/useNavigate';
 
 const GROUPS = [
@@ -48,8 +48,7 @@ export function MoreScreen(): ReactNode {
   const {t} = useTranslation('settings');
   const navigation = useNavigate();
   const {profile} = useMe();
-  const {data: staff = []} = useStaff();
-  const leaving = staff.filter(({deletionRequestedAt}) => deletionRequestedAt).length;
+  const leaving = useKnownStaff().filter(({deletionRequestedAt}) => deletionRequestedAt).length;
   return (
     <Screen root title={t('common:tabs.more')}>
       <Card>

@@ -12,7 +12,7 @@ import {Row} from '../../../components/Row';
 import {ServerRead} from '../../../components/ServerRead';
 import {EmptyState, Skeleton} from '../../../components/States';
 import {useDirectory} from '../../../hooks/directory';
-import {useMe} from '../../../hooks/me';
+import {useKnownStaff} from '../../../hooks/trainers';
 import {useNavigate} from '../../../navigation/useNavigate';
 import {StatusChip} from '../../clients/components/StatusChip';
 
@@ -25,7 +25,7 @@ export function DirectoryList({
 }): ReactNode {
   const {t} = useTranslation('admin');
   const navigation = useNavigate();
-  const {colleagues} = useMe();
+  const staff = useKnownStaff();
   const directory = useDirectory(filter);
   const isFiltered = Object.values(filter).some(Boolean);
   const emptyWords = isFiltered ? 'clients:noMatch' : 'noClients';
@@ -35,11 +35,11 @@ export function DirectoryList({
       singleLine
       leading={<Avatar name={client.name} />}
       title={client.name}
-      detail={colleagues.find(({id}) => id === client.trainerId)?.displayName}
+      detail={staff.find(({id}) => id === client.trainerId)?.displayName}
       trailing={<StatusChip status={client.status} />}
       onPress={() => navigation.navigate('ClientDetail', {clientId: client.id})}
       controls={
-        colleagues.length > 1 && (
+        staff.length > 1 && (
           <View className="-mr-2.5">
             <IconButton
               variant="link"

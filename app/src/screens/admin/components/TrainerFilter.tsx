@@ -1,8 +1,7 @@
-import {belongsTo} from '@plumbline/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Select} from '../../../components/Select';
-import {useMe} from '../../../hooks/me';
+import {useKnownStaff} from '../../../hooks/trainers';
 
 const EVERYONE = 'everyone';
 
@@ -14,17 +13,17 @@ interface Props {
 
 /** The chosen trainer. The choice lapses when they are removed, or the user stops being the admin. */
 export function useTrainerFilter(initialId?: string): [Props['trainerId'], Props['onChange']] {
-  const {profile, colleagues} = useMe();
+  const staff = useKnownStaff();
   const [chosenId, choose] = useState(initialId);
-  const holds = belongsTo(profile, 'admin') && colleagues.some(({id}) => id === chosenId);
+  const holds = staff.some(({id}) => id === chosenId);
   return [holds ? chosenId : undefined, choose];
 }
 
 /** Narrows an admin's view to one trainer. Draws nothing for anyone else, or for an admin who works alone. */
 export function TrainerFilter({trainerId, onChange, className}: Props): ReactNode {
   const {t} = useTranslation('admin');
-  const {profile, colleagues} = useMe();
-  if (!belongsTo(profile, 'admin') || colleagues.length < 2) return null;
+  const staff = useKnownStaff();
+  if (staff.length < 2) return null;
   return (
     <Select
       hideLabel
@@ -34,7 +33,7 @@ export function TrainerFilter({trainerId, onChange, className}: Props): ReactNod
       onChange={value => onChange(value === EVERYONE ? undefined : value)}
       options={[
         {value: EVERYONE, label: t('wholeFacility')},
-        ...colleagues.map(({id, displayName}) => ({value: id, label: displayName})),
+        ...staff.map(({id, displayName}) => ({value: id, label: displayName})),
       ]}
     />
   );

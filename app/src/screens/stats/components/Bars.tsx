@@ -45,6 +45,7 @@ function Plot({bars, chosen, width}: {bars: Bar[]; chosen: number; width: number
   const {colours} = useTheme();
   const slot = width / bars.length;
   const barWidth = Math.min(slot * 0.66, WIDEST_BAR);
+  const gap = slot - barWidth;
   const most = Math.max(1, ...bars.map(totalOf));
   const labelEvery = Math.ceil((widthOfLongest(bars.map(({label}) => label)) + 5) / slot);
   const valuesFit = widthOfLongest(bars.map(({words}) => words)) < slot;
@@ -61,26 +62,29 @@ function Plot({bars, chosen, width}: {bars: Bar[]; chosen: number; width: number
   // The library cuts its labels to a bar's width, which a month of days makes narrower than a date.
   return (
     <>
-      <BarChart
-        stackData={stackData}
-        width={width}
-        height={HEIGHT}
-        maxValue={most}
-        stepValue={most}
-        noOfSections={1}
-        barWidth={barWidth}
-        spacing={slot - barWidth}
-        initialSpacing={(slot - barWidth) / 2}
-        endSpacing={0}
-        stackBorderRadius={Math.min(barWidth / 3, 6)}
-        yAxisExtraHeight={HEADROOM}
-        yAxisLabelWidth={0}
-        yAxisThickness={0}
-        xAxisThickness={0}
-        hideAxesAndRules
-        disableScroll
-        disablePress
-      />
+      {/* A margin, because in a browser the library applies `initialSpacing` twice. */}
+      <View style={{marginLeft: gap / 2}}>
+        <BarChart
+          stackData={stackData}
+          width={width - gap / 2}
+          height={HEIGHT}
+          maxValue={most}
+          stepValue={most}
+          noOfSections={1}
+          barWidth={barWidth}
+          spacing={gap}
+          initialSpacing={0}
+          endSpacing={0}
+          stackBorderRadius={Math.min(barWidth / 3, 6)}
+          yAxisExtraHeight={HEADROOM}
+          yAxisLabelWidth={0}
+          yAxisThickness={0}
+          xAxisThickness={0}
+          hideAxesAndRules
+          disableScroll
+          disablePress
+        />
+      </View>
       <View className="absolute inset-x-0 h-px bg-line" style={{top: HEADROOM + HEIGHT + 1}} />
       {bars.map((bar, index) => {
         const centre = (index + 0.5) * slot;
