@@ -1,5 +1,6 @@
 import {PDFDocument, PageSizes} from '@cantoo/pdf-lib';
 import type {Bundle, Day, Me} from '@plumbline/core';
+import {fileNameOf} from '../lib/fileNameOf';
 import type {DocumentFile} from '../native/documents/parts';
 import type {Voice} from '../screens/analysis/areaWording';
 import type {Theme} from '../themes/palettes';
@@ -33,8 +34,6 @@ interface Letter {
 
 const MARGIN = 36;
 const GAP = 7;
-/** 50 characters are at most 200 bytes, and a file's name may have 255. */
-const NAME_IN_FILE_NAME = 50;
 
 function banner(lines: Box[]): Box {
   return (width, type) => {
@@ -47,11 +46,6 @@ function banner(lines: Box[]): Box {
       },
     };
   };
-}
-
-function fileNameOf(title: string, clientName: string, date: string): string {
-  const name = [...clientName].slice(0, NAME_IN_FILE_NAME).join('');
-  return `${`${title} - ${name} - ${date}`.replace(/[^\p{L}\p{M}\p{N}'-]+/gu, ' ').trim()}.pdf`;
 }
 
 /** Sets a body on the facility's paper: a heading on the first page, and a footer on each. */
@@ -105,7 +99,7 @@ export async function printLetter(
   });
 
   return {
-    name: fileNameOf(title, client.name, date),
+    name: fileNameOf([title, client.name, date], 'pdf'),
     mimeType: 'application/pdf',
     bytes: await document.save(),
   };

@@ -102,9 +102,9 @@ export function canvasOn(page: pdf.PDFPage, type: Typesetter, theme: Theme): Can
         pdf.setTextMatrix(1, 0, 0, -1, x, baseline),
         ...type
           .runsOf(line, weight)
-          .flatMap(({text, font}) => [
+          .flatMap(({hex, font}) => [
             pdf.setFontAndSize(fontKey(font), size),
-            pdf.showText(font.encodeText(text)),
+            pdf.showText(pdf.PDFHexString.of(hex)),
           ]),
         pdf.endText(),
       ),

@@ -8,6 +8,7 @@ export type ReadFont = (family: 'rubik' | 'pretendard', weight: Weight) => Promi
 interface Face {
   glyphs: fontkit.Font;
   embedded: PDFFont;
+  hexOf: (text: string) => string;
 }
 
 export interface Typesetter {
@@ -15,15 +16,16 @@ export interface Typesetter {
   printable: (text: string) => string;
   /** At a size of one point. */
   widthOf: (text: string, weight: Weight) => number;
-  runsOf: (text: string, weight: Weight) => {text: string; font: PDFFont}[];
+  /** Stretches of one font each, as its glyph numbers in hex. */
+  runsOf: (text: string, weight: Weight) => {hex: string; font: PDFFont}[];
 }
 
 const NOT_FOR_PAPER =
   /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}\p{C}\p{M}]/u;
 const MISSING_LETTER = '□';
-/** fontkit reverses Hebrew and Arabic, so they may share a run with nothing else. */
+/** Hebrew and Arabic are joined and reversed by fontkit, so it must see them whole. */
 const RIGHT_TO_LEFT = /([\u0590-\u06FF]+(?: [\u0590-\u06FF]+)*)/;
-// With these off a text is as wide as its characters, and is read back as it was written.
+// None of these applies to a lone character, and their tables are slow to read.
 const PLAIN = {liga: false, calt: false, kern: false, mark: false, mkmk: false};
 
 const codeOf = (character: string): number => character.codePointAt(0) ?? 0;
@@ -36,15 +38,16 @@ export async function openTypesetter(
   readFont: ReadFont,
   words: string,
 ): Promise<Typesetter> {
-  document.registerFontkit(fontkit);
+  const parse = memoize((bytes: Uint8Array) => fontkit.create(bytes) as fontkit.Font);
+  document.registerFontkit({create: bytes => parse(bytes)});
 
   async function openFamily(family: Parameters<ReadFont>[0]): Promise<Record<Weight, Face>> {
     const open = async (weight: Weight): Promise<Face> => {
       const bytes = await readFont(family, weight);
-      return {
-        glyphs: fontkit.create(bytes) as fontkit.Font,
-        embedded: await document.embedFont(bytes, {subset: true, features: {...PLAIN}}),
-      };
+      const embedded = await document.embedFont(bytes, {subset: true, features: {...PLAIN}});
+      // Shaping is slow, and needed only once for each character.
+      const hexOf = memoize((text: string) => embedded.encodeText(text).asString());
+      return {glyphs: parse(bytes), embedded, hexOf};
     };
     const [regular, medium] = await Promise.all([open('regular'), open('medium')]);
     return {regular, medium};
@@ -75,11 +78,11 @@ export async function openTypesetter(
     runsOf: (text, weight) =>
       text.split(RIGHT_TO_LEFT).flatMap(part => {
         const runs: ReturnType<Typesetter['runsOf']> = [];
-        for (const character of part) {
-          const font = metricsOf(character).family[weight].embedded;
+        for (const piece of RIGHT_TO_LEFT.test(part) ? [part] : part) {
+          const {embedded: font, hexOf} = metricsOf(piece).family[weight];
           const last = runs.at(-1);
-          if (last?.font === font) last.text += character;
-          else runs.push({text: character, font});
+          if (last?.font === font) last.hex += hexOf(piece);
+          else runs.push({hex: hexOf(piece), font});
         }
         return runs;
       }),

@@ -9,7 +9,7 @@ import {oval, roundedRect} from '../pdf/shapes';
 import type {FigureOnPaper} from './resultsContent';
 
 /** Measure, result, norm, change and verdict. */
-const COLUMN_WIDTHS = [undefined, 72, 100, 118, 72];
+const COLUMN_WIDTHS = [undefined, 90, 90, 120, 70];
 
 function tableRow(cells: OptionalBox[]): Box {
   return row(

@@ -23,8 +23,8 @@ export interface Entry {
 
 export interface FindingsContent {
   marks: BodyMark[];
-  /** Each affected region once, at its worst. */
-  regions: Toned[];
+  /** Each affected region once, at its worst, and then what the green marks are. */
+  legend: Toned[];
   current: Entry[];
   resolved: Entry[];
 }
@@ -73,7 +73,13 @@ export function findingsContent(
       ...current.map(({region, side, severity}): BodyMark => ({region, side, tone: severity})),
       ...resolved.map(({region, side}): BodyMark => ({region, side, tone: 'good'})),
     ],
-    regions: uniqBy(regions, ({label}) => label),
+    legend: compact([
+      ...uniqBy(regions, ({label}) => label),
+      resolved.length > 0 && {
+        label: t('analysis:map.resolved', {total: resolved.length}),
+        tone: 'good',
+      },
+    ]),
     current: current.map(finding => entryOf(finding, voice)),
     resolved: resolved.map(finding => {
       const {title, detail} = wordingFor(voice).finding(finding);

@@ -29,7 +29,7 @@ function entryRow({title, details, verdict, warning}: Entry): Box {
 }
 
 function overview(
-  {marks, regions, current}: FindingsContent,
+  {marks, legend, current}: FindingsContent,
   results: ResultsContent[],
   t: TFunction,
 ): Box {
@@ -47,7 +47,7 @@ function overview(
       : text(t('analysis:lists.nothingAssessed'), TYPE.name),
     flow(
       4,
-      regions.map(region => chip(region)),
+      legend.map(words => chip(words)),
     ),
     better > 0 &&
       tonedText({label: t('reports:report.better', {count: better}), tone: 'good'}, TYPE.strong),

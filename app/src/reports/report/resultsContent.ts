@@ -20,7 +20,7 @@ import {
   type Progress,
   type Subject,
 } from '@plumbline/core';
-import {upperFirst} from 'es-toolkit';
+import {sortBy, upperFirst} from 'es-toolkit';
 import type {Voice} from '../../screens/analysis/areaWording';
 import {wordingFor} from '../../screens/analysis/wording';
 import {assessmentName} from '../../screens/assessments/assessmentWords';
@@ -54,11 +54,15 @@ export interface ResultsContent {
   tests: Entry[];
 }
 
+const TONES_BY_CONCERN = ['severe', 'moderate', 'mild', 'good', 'neutral'];
+const concernRank = ({verdict}: FigureOnPaper): number =>
+  TONES_BY_CONCERN.indexOf(verdict?.tone ?? 'neutral');
+
 function figuresOf(bundle: Bundle, assessment: Assessment, voice: Voice): FigureOnPaper[] {
   const {t, format} = voice;
   const wording = wordingFor(voice);
   const previous = previousMeasurements(bundle, assessment);
-  return measurementTrends({...bundle, assessments: [assessment]}).flatMap(({lines, band}) =>
+  const bothSides = measurementTrends({...bundle, assessments: [assessment]}).map(({lines, band}) =>
     lines.map(({side, latest}) => {
       const {value, grade} = latest;
       const {
@@ -81,6 +85,7 @@ function figuresOf(bundle: Bundle, assessment: Assessment, voice: Voice): Figure
       return {name: sidedName(name, side, t), result, norm, verdict, value, grade, band, lastTime};
     }),
   );
+  return sortBy(bothSides, [sides => Math.min(...sides.map(concernRank))]).flat();
 }
 
 function picturesOf(subject: Subject): PictureOnPaper[] {

@@ -31,7 +31,7 @@ function usePdf<Input>(
   bundle: Bundle,
   print: (reports: typeof Reports, job: Reports.PrintJob, input: Input) => Promise<DocumentFile>,
 ): PdfCommand<Input> {
-  const {readAsset, shareFile} = useDevice();
+  const {readAsset, shareFile, reportCrash} = useDevice();
   const job: Reports.PrintJob = {
     bundle,
     me: useMe(),
@@ -44,7 +44,10 @@ function usePdf<Input>(
   const {isPending, mutate} = useMutation({
     mutationFn: async (input: Input) =>
       shareFile(await print(await import('../../reports'), job, input)),
-    onError: showFailure,
+    onError: error => {
+      reportCrash(error);
+      showFailure(error);
+    },
   });
   return {busy: isPending, share: mutate};
 }
