@@ -1,4 +1,5 @@
-import type {Unit} from '../records';
+import {ageOn, type Day} from '../calendar';
+import {bodyOf, newestFirst, type Assessment, type Bundle, type Unit} from '../records';
 
 export const FITNESS_BATTERIES = {
   fitness_general: ['push_ups', 'sit_ups', 'sit_and_reach', 'step_test', 'grip'],
@@ -50,4 +51,16 @@ export function suggestedBattery(age: number): FitnessBattery {
 
 export function isFitnessBattery(type: string): type is FitnessBattery {
   return Object.hasOwn(FITNESS_BATTERIES, type);
+}
+
+/** The named assessment's battery, or else the one under way today, or else the one for the age. */
+export function openingBattery(bundle: Bundle, today: Day, assessmentId?: string): FitnessBattery {
+  const isUnderWay = ({id, status, date}: Assessment): boolean =>
+    status === 'draft' && date === today && bodyOf(bundle, id).measurements.length > 0;
+  const opened = bundle.assessments
+    .filter(assessmentId ? ({id}) => id === assessmentId : isUnderWay)
+    .sort(newestFirst)
+    .map(({type}) => type)
+    .find(isFitnessBattery);
+  return opened ?? suggestedBattery(ageOn(bundle.client.birthDate, today));
 }

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 import {startStory} from '../../../dev/demo/story';
 import {ageOn} from '../calendar';
-import {suggestedBattery} from './batteries';
+import {openingBattery, suggestedBattery} from './batteries';
 
 const story = startStory({id: 'facility', timeZone: 'UTC'}, Date.parse('2027-06-01'));
 const count = value => ({value, unit: 'count'});
@@ -59,4 +59,14 @@ test.each([
   [{chair_stand: count(8.5)}, {value: 'not_whole'}],
 ])('%j is refused', (measurements, fields) => {
   expect(() => analysed(measurements)).toThrow(expect.objectContaining({fields}));
+});
+
+test('the form resumes an override only once it holds a score', () => {
+  const client = story.addClient('trainer', {name: 'A', birthDate: '1962-01-01'}, 0);
+  const id = client.add('assessments', {type: 'fitness_general'});
+  expect(openingBattery(client.bundle, story.dayAgo(0))).toBe('fitness_senior');
+  expect(openingBattery(client.bundle, story.dayAgo(0), id)).toBe('fitness_general');
+  client.fill(id, {measurements: {push_ups: count(12)}});
+  expect(openingBattery(client.bundle, story.dayAgo(0))).toBe('fitness_general');
+  expect(openingBattery(client.bundle, story.dayAgo(-1))).toBe('fitness_senior');
 });

@@ -97,7 +97,7 @@ describe('two visits', () => {
     expect(visitsToCompare(visitsOf(client.bundle))).toEqual([60, 30].map(story.dayAgo));
   });
 
-  test('figures pair by measurement and side, and one measured once has no verdict', () => {
+  test('figures pair by measurement and side, changes first, and one measured once has no verdict', () => {
     const client = newClient();
     const neer = (result, pain) => ({
       specialTests: {
@@ -123,8 +123,8 @@ describe('two visits', () => {
         progress,
       ]),
     ).toEqual([
-      ['shoulder.flexion.L', 165, undefined, undefined],
       ['shoulder.flexion.R', 101, 132, 'better'],
+      ['shoulder.flexion.L', 165, undefined, undefined],
       ['neck.flexion', undefined, 50, undefined],
     ]);
     expect(specialTests).toMatchObject([{progress: 'better'}]);

@@ -1,4 +1,4 @@
-import {groupBy, keyBy, uniq} from 'es-toolkit';
+import {groupBy, keyBy, sortBy, uniq} from 'es-toolkit';
 import {subjectOf} from '../analysis/ruleSet';
 import type {Day} from '../calendar';
 import {markedMediaOf, type MarkedMedia} from '../posture/picture';
@@ -57,6 +57,8 @@ export interface VisitComparison {
 /** Any positive is worse than a negative, and a painful one worse still. */
 const troubleOf = ({result, pain}: SpecialTestResult): number => (result === 'pos' ? 1 + pain : 0);
 
+const NEWS_FIRST = ['worse', 'better', 'neither', undefined];
+
 /** Where a thing was done twice in a day, the second time counts. */
 export function compareVisits(bundle: Bundle, earlier: Day, later: Day): VisitComparison {
   function paired<T>(
@@ -67,7 +69,7 @@ export function compareVisits(bundle: Bundle, earlier: Day, later: Day): VisitCo
     const on = (day: Day): Record<string, T> =>
       keyBy(oldestFirst(bundle.assessments.filter(({date}) => date === day)).flatMap(read), idOf);
     const [befores, afters] = [on(earlier), on(later)];
-    return Object.entries({...befores, ...afters}).map(([id, either]) => {
+    const pairs = Object.entries({...befores, ...afters}).map(([id, either]) => {
       const [before, after] = [befores[id], afters[id]];
       return {
         id,
@@ -77,6 +79,7 @@ export function compareVisits(bundle: Bundle, earlier: Day, later: Day): VisitCo
         progress: before && after ? judge(before, after) : undefined,
       };
     });
+    return sortBy(pairs, [({progress}) => NEWS_FIRST.indexOf(progress)]);
   }
 
   return {

@@ -1,20 +1,16 @@
 import {
   FITNESS_BATTERIES,
-  ageOn,
   fitnessTakerOf,
-  isFitnessBattery,
-  newestFirst,
+  openingBattery,
   previousMeasurements,
-  suggestedBattery,
   type Bundle,
-  type Day,
   type FitnessBattery,
   type FitnessTest,
 } from '@plumbline/core';
 import {useKeepAwake} from 'expo-keep-awake';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import {useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type {TextInput} from 'react-native';
 import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
@@ -32,22 +28,6 @@ import type {RunOutcome} from './routes';
 import {useScoreForm} from './useScoreForm';
 
 type Props = ScreenProps<'FitnessEntry'>;
-
-/** The named assessment's battery, or that of a draft begun today, or the one for the client's age. */
-function openingBattery(
-  {client, assessments}: Bundle,
-  today: Day,
-  assessmentId?: string,
-): FitnessBattery {
-  const begun = assessments
-    .filter(({id, status, date}) =>
-      assessmentId ? id === assessmentId : status === 'draft' && date === today,
-    )
-    .sort(newestFirst)
-    .map(({type}) => type)
-    .find(isFitnessBattery);
-  return begun ?? suggestedBattery(ageOn(client.birthDate, today));
-}
 
 function FitnessEntry({bundle, navigation, route}: Props & {bundle: Bundle}): ReactNode {
   const {t} = useTranslation('fitness');

@@ -17,7 +17,7 @@ import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useVoice} from '../../hooks/useVoice';
 import type {ScreenProps} from '../../navigation/routes';
 import {ClockFace} from './components/ClockFace';
-import {ProtocolCard} from './components/ProtocolCard';
+import {ProtocolCard, StopNotice} from './components/ProtocolCard';
 import {TapCounter} from './components/TapCounter';
 import type {FitnessRoutes, RunOutcome} from './routes';
 import {scoreWords} from './scoreWords';
@@ -58,8 +58,22 @@ function TimedTest({test, age, plan, isLeaving, onFinish}: TimedProps): ReactNod
     if (run.count === 0 || (await confirm(question))) run.reset();
   }
 
+  const finish = (
+    <Button
+      className="flex-1"
+      variant={run.stage === 'over' ? 'primary' : 'tinted'}
+      icon={Check}
+      label={reading === null ? t('run.enter') : t('run.use', {score: inWords(reading)})}
+      onPress={() => onFinish(reading)}
+    />
+  );
   const docks = {
-    waiting: <Button className="flex-1" icon={Play} label={t('run.start')} onPress={run.start} />,
+    waiting: (
+      <>
+        {reading !== null && finish}
+        <Button className="flex-1" icon={Play} label={t('run.start')} onPress={run.start} />
+      </>
+    ),
     running: (
       <Button
         className="flex-1"
@@ -72,12 +86,7 @@ function TimedTest({test, age, plan, isLeaving, onFinish}: TimedProps): ReactNod
     over: (
       <>
         <Button variant="tinted" icon={RotateCcw} label={t('run.again')} onPress={again} />
-        <Button
-          className="flex-1"
-          icon={Check}
-          label={reading === null ? t('run.enter') : t('run.use', {score: inWords(reading)})}
-          onPress={() => onFinish(reading)}
-        />
+        {finish}
       </>
     ),
   };
@@ -102,8 +111,10 @@ function TimedTest({test, age, plan, isLeaving, onFinish}: TimedProps): ReactNod
         {run.stage === 'over' && !isScored && (
           <Notice tone="mild" text={t(`tests.${test}.unscored`)} />
         )}
+        {run.stage === 'running' && <StopNotice test={test} />}
       </Card>
-      <ProtocolCard test={test} age={age} />
+      {/* Without it the page is short, which brings the clock back into view at the start. */}
+      {run.stage !== 'running' && <ProtocolCard test={test} age={age} />}
     </Screen>
   );
 }

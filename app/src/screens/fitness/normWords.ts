@@ -34,10 +34,5 @@ export function sourceWords(norms: FitnessNorm[], age: number, voice: Voice): st
 }
 
 export function percentileWords({percentile}: FitnessGrading, {t}: Voice): string | null {
-  return (
-    percentile &&
-    t(`fitness:percentile.${percentile.relation}`, {
-      rank: t('fitness:percentile.rank', {count: percentile.rank, ordinal: true}),
-    })
-  );
+  return percentile && t(`fitness:percentile.${percentile.relation}`, {rank: percentile.rank});
 }

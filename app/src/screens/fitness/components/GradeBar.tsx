@@ -12,10 +12,14 @@ const BANDS: Record<Grade, {width: number; paint: string}> = {
   high: {width: 17, paint: 'bg-good-fill'},
 };
 
-/** How far along the bar a position lies, in per cent. It keeps clear of its band's edges. */
-function percentAlong(position: number): number {
-  const inset = Math.floor(position) + 0.14 + (position % 1) * 0.72;
-  return sumBy(GRADES, (grade, index) => BANDS[grade].width * clamp(inset - index, 0, 1));
+/** How far along the five bands a position lies, in per cent. */
+export function percentAlong(position: number): number {
+  return sumBy(GRADES, (grade, index) => BANDS[grade].width * clamp(position - index, 0, 1));
+}
+
+/** Draws a position in from the edges of its band, so that its mark is never between two grades. */
+export function insideBand(position: number): number {
+  return Math.floor(position) + 0.14 + (position % 1) * 0.72;
 }
 
 interface Props {
@@ -36,13 +40,13 @@ export function GradeBar({position, earlier = null}: Props): ReactNode {
       {earlier !== null && (
         <View
           className="absolute -ml-0.5 h-4 w-1 rounded-full bg-soft"
-          style={{left: `${percentAlong(earlier)}%`}}
+          style={{left: `${percentAlong(insideBand(earlier))}%`}}
         />
       )}
       {position !== null && (
         <View
           className="absolute -ml-2 h-4 w-4 rounded-full border-4 border-ink bg-card"
-          style={{left: `${percentAlong(position)}%`}}
+          style={{left: `${percentAlong(insideBand(position))}%`}}
         />
       )}
     </View>

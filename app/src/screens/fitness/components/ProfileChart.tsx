@@ -5,6 +5,7 @@ import Svg, {Circle, G, Line, Polygon, Text as SvgText} from 'react-native-svg';
 import {FONTS} from '../../../themes/fonts';
 import {useTheme} from '../../../themes/Theme';
 import {TONES, type Tone} from '../../../themes/tones';
+import {insideBand, percentAlong} from './GradeBar';
 
 export interface Spoke {
   name: string;
@@ -13,13 +14,14 @@ export interface Spoke {
   earlier: number | null;
 }
 
-const WIDTH = 320;
-const HEIGHT = 232;
-const RADIUS = 88;
+const WIDTH = 340;
+const HEIGHT = 236;
+const RADIUS = 90;
 const HUB = 10;
 const NORMAL = GRADES.indexOf('normal');
 
-const radiusAt = (position: number): number => HUB + ((RADIUS - HUB) * position) / GRADES.length;
+const radiusAt = (position: number): number =>
+  HUB + ((RADIUS - HUB) * percentAlong(position)) / 100;
 
 /** One spoke for each test, from low at the hub to high at the rim. The green ring is normal. */
 export function ProfileChart({spokes, label}: {spokes: Spoke[]; label: string}): ReactNode {
@@ -30,7 +32,7 @@ export function ProfileChart({spokes, label}: {spokes: Spoke[]; label: string}):
   };
   const outline = (positions: number[]): string =>
     positions
-      .map((position, index) => pointAt(index, radiusAt(position)))
+      .map((position, index) => pointAt(index, radiusAt(insideBand(position))))
       .map(({x, y}) => `${x},${y}`)
       .join(' ');
   const earlier = spokes.flatMap(spoke => spoke.earlier ?? []);
@@ -47,7 +49,7 @@ export function ProfileChart({spokes, label}: {spokes: Spoke[]; label: string}):
           r={radiusAt(NORMAL + 0.5)}
           fill="none"
           stroke={colours.goodGround}
-          strokeWidth={radiusAt(1) - HUB}
+          strokeWidth={radiusAt(NORMAL + 1) - radiusAt(NORMAL)}
         />
         {GRADES.map((grade, index) => (
           <Circle key={grade} r={radiusAt(index + 1)} fill="none" stroke={colours.line} />
@@ -90,7 +92,7 @@ export function ProfileChart({spokes, label}: {spokes: Spoke[]; label: string}):
           strokeLinejoin="round"
         />
         {spokes.map(({name, position, tone}, index) => {
-          const {x, y} = pointAt(index, radiusAt(position));
+          const {x, y} = pointAt(index, radiusAt(insideBand(position)));
           return (
             <Circle
               key={name}

@@ -8,6 +8,17 @@ import {Figure} from '../../../components/Figure';
 import {Notice} from '../../../components/States';
 import {Text} from '../../../components/Text';
 
+export function StopNotice({test}: {test: FitnessTest}): ReactNode {
+  const {t} = useTranslation('fitness');
+  return (
+    <Notice
+      tone="moderate"
+      icon={OctagonX}
+      text={`${t(`tests.${test}.stop`)} ${t('protocol.alwaysStop')}`}
+    />
+  );
+}
+
 /** How a test is set up, done and scored, and when to stop it. */
 export const ProtocolCard = memo(function ProtocolCard({
   test,
@@ -34,11 +45,7 @@ export const ProtocolCard = memo(function ProtocolCard({
       </View>
       {method}
       {scoring}
-      <Notice
-        tone="moderate"
-        icon={OctagonX}
-        text={`${t(`tests.${test}.stop`)} ${t('protocol.alwaysStop')}`}
-      />
+      <StopNotice test={test} />
     </Card>
   );
 });

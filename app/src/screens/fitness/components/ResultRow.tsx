@@ -29,27 +29,28 @@ export function ResultRow({result}: {result: ComparedResult}): ReactNode {
   ]);
   return (
     <View className="gap-1.5 py-3">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text variant="strong">{t(`fitness:tests.${test}.name`)}</Text>
-          <Text variant="caption">
-            <Text variant="label">{words.score(value)}</Text>
-            {previous && ' · '}
-            {previous && (
-              <Text
-                variant="caption"
-                colour={
-                  TONES[PROGRESS_LOOKS[progressBetween(previous, result.measurement)].tone].text
-                }>
-                {t('fitness:result.since', {
-                  change: words.change(value - previous.value),
-                  day: format.day(previous.assessment.date),
-                })}
-              </Text>
-            )}
+      <View>
+        <View className="flex-row items-center gap-3">
+          <Text variant="strong" className="flex-1">
+            {t(`fitness:tests.${test}.name`)}
           </Text>
+          <Chip {...(grade ? gradeVerdict(grade, voice) : {label: t('fitness:notGraded')})} />
         </View>
-        <Chip {...(grade ? gradeVerdict(grade, voice) : {label: t('fitness:notGraded')})} />
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="heading">{words.score(value)}</Text>
+          {previous && (
+            <Text
+              variant="caption"
+              colour={
+                TONES[PROGRESS_LOOKS[progressBetween(previous, result.measurement)].tone].text
+              }>
+              {t('fitness:result.since', {
+                change: words.change(value - previous.value),
+                day: format.day(previous.assessment.date),
+              })}
+            </Text>
+          )}
+        </View>
       </View>
       {position !== null && <GradeBar position={position} earlier={earlier} />}
       <View className="gap-0.5">

@@ -29,7 +29,7 @@ export function ScoreField({
   const border = focused ? 'border-accent' : 'border-well';
   return (
     <View
-      className={`min-w-[104px] flex-row items-center rounded-control border-[1.5px] bg-well pr-2.5 ${refused ? 'border-severe' : border}`}>
+      className={`min-w-[120px] flex-row items-center rounded-control border-[1.5px] bg-well pr-2.5 ${refused ? 'border-severe' : border}`}>
       <TextInput
         ref={ref}
         aria-label={label}

@@ -1,4 +1,5 @@
 import type {VisitPair} from '@plumbline/core';
+import {compact, upperFirst} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -21,14 +22,18 @@ export function PairRow<T>({title, pair, valueWords, change}: Props<T>): ReactNo
   const [before, after] = [pair.before, pair.after].map(item =>
     item ? valueWords(item) : t('compare.notAssessed'),
   );
+  const hasMoved = progress === 'better' || progress === 'worse';
   return (
     <Row
       title={title}
-      detail={t('compare.fromTo', {before, after})}
+      detail={compact([t('compare.fromTo', {before, after}), !hasMoved && change]).join(' · ')}
       trailing={
-        progress && (
-          <View className="max-w-[45%]">
-            <Chip label={change ?? t(`compare.${progress}`)} {...PROGRESS_LOOKS[progress]} />
+        hasMoved && (
+          <View className="max-w-[50%]">
+            <Chip
+              label={upperFirst(change ?? t(`compare.${progress}`))}
+              {...PROGRESS_LOOKS[progress]}
+            />
           </View>
         )
       }

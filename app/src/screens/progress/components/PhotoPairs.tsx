@@ -28,7 +28,7 @@ export function PhotoPairs({photos, captions}: Props): ReactNode {
         value={shown.either.view}
         options={photos.map(({either}) => ({
           value: either.view,
-          label: t(`posture:views.${either.view}`),
+          label: t(`compare.views.${either.view}`),
         }))}
         onChange={setView}
       />
