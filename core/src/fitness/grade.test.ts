@@ -2,7 +2,7 @@ import {range, round} from 'es-toolkit';
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {GRADES} from '../records';
-import {FITNESS_TESTS} from './batteries';
+import {FITNESS_BATTERIES, FITNESS_TESTS} from './batteries';
 import {fitnessLevel, fitnessNorms, gradeFitnessTest} from './grade';
 import {scoreScale} from './scale';
 import {seniorStandards} from './seniorFlags';
@@ -63,15 +63,7 @@ describe('ages', () => {
     ['sit_and_reach', 9, 69],
     ['step_test', 18, 110],
     ['grip', 9, 110],
-    ...[
-      'chair_stand',
-      'arm_curl',
-      'six_min_walk',
-      'two_min_step',
-      'chair_sit_and_reach',
-      'back_scratch',
-      'up_and_go',
-    ].map(name => [name, 60, 94]),
+    ...FITNESS_BATTERIES.fitness_senior.map(name => [name, 60, 94]),
   ])('%s is graded from %i to %i and at no other age', (name, from, to) => {
     for (const sex of ['M', 'F'])
       expect(range(111).filter(age => gradeOf(name, 30, sex, age) !== null)).toEqual(

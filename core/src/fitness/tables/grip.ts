@@ -1,10 +1,11 @@
+import {DECILES_AND_TAILS, PAPS_COLUMNS} from './columns';
 import {normTable} from './normTable';
 
 /** Kilograms, one hand. */
 // prettier-ignore
 export const GRIP = normTable({
   source: 'tomkinson',
-  columns: ['p5', 'p10', 'p20', 'p30', 'p40', 'p50', 'p60', 'p70', 'p80', 'p90', 'p95'],
+  columns: DECILES_AND_TAILS,
   rows: [
     ['M', 20, 24, 33.9, 36.8, 40.5, 43.2, 45.7, 48.0, 50.4, 52.9, 56.0, 60.1, 63.6],
     ['M', 25, 29, 35.5, 38.5, 42.1, 44.8, 47.1, 49.3, 51.5, 53.9, 56.7, 60.7, 64.0],
@@ -47,7 +48,7 @@ export const GRIP = normTable({
 // prettier-ignore
 export const YOUTH_GRIP = normTable({
   source: 'paps',
-  columns: ['school_year', 'grade4_min', 'grade3_min', 'grade2_min', 'grade1_min'],
+  columns: PAPS_COLUMNS,
   rows: [
     ['M', 9, 9, 3, 9.0, 12.0, 18.0, 31.0],
     ['M', 10, 10, 4, 11.5, 15.0, 18.5, 31.0],

@@ -20,7 +20,7 @@ export type NormSex = (typeof NORM_SEXES)[number];
 /** A published table, in its published unit. */
 export interface NormTable<Column extends string> {
   source: NormSource;
-  columns: Column[];
+  columns: readonly Column[];
   /** Ages are whole years with both ends included. A null end is open. */
   rows: [sex: NormSex, fromAge: number, toAge: number | null, ...cells: number[]][];
 }

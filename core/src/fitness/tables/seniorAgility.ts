@@ -1,10 +1,11 @@
+import {EVERY_FIFTH_PERCENTILE} from './columns';
 import {normTable} from './normTable';
 
 /** Seconds. Percentiles rank performance, so `p95` is the fast end. */
 // prettier-ignore
 export const UP_AND_GO = normTable({
   source: 'rikli_jones',
-  columns: ['p5', 'p10', 'p15', 'p20', 'p25', 'p30', 'p35', 'p40', 'p45', 'p50', 'p55', 'p60', 'p65', 'p70', 'p75', 'p80', 'p85', 'p90', 'p95'],
+  columns: EVERY_FIFTH_PERCENTILE,
   rows: [
     ['M', 60, 64, 6.8, 6.4, 6.1, 5.8, 5.6, 5.4, 5.2, 5.0, 4.9, 4.7, 4.5, 4.4, 4.2, 4.0, 3.8, 3.6, 3.3, 3.0, 3.0],
     ['M', 65, 69, 7.1, 6.6, 6.3, 6.1, 5.9, 5.7, 5.6, 5.4, 5.3, 5.1, 4.9, 4.8, 4.6, 4.5, 4.3, 4.1, 3.9, 3.6, 3.1],

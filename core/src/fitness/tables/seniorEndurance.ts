@@ -1,10 +1,11 @@
+import {EVERY_FIFTH_PERCENTILE} from './columns';
 import {normTable} from './normTable';
 
 /** Steps of the right knee in 2 minutes. */
 // prettier-ignore
 export const TWO_MIN_STEP = normTable({
   source: 'rikli_jones',
-  columns: ['p5', 'p10', 'p15', 'p20', 'p25', 'p30', 'p35', 'p40', 'p45', 'p50', 'p55', 'p60', 'p65', 'p70', 'p75', 'p80', 'p85', 'p90', 'p95'],
+  columns: EVERY_FIFTH_PERCENTILE,
   rows: [
     ['M', 60, 64, 67, 74, 79, 83, 87, 90, 93, 96, 98, 101, 104, 106, 109, 112, 115, 119, 123, 128, 135],
     ['M', 65, 69, 67, 72, 77, 82, 86, 89, 92, 95, 98, 101, 104, 107, 110, 113, 116, 120, 125, 130, 139],

@@ -1,10 +1,11 @@
+import {EVERY_FIFTH_PERCENTILE} from './columns';
 import {normTable} from './normTable';
 
 /** Inches; short of the toes is negative. */
 // prettier-ignore
 export const CHAIR_SIT_AND_REACH = normTable({
   source: 'rikli_jones',
-  columns: ['p5', 'p10', 'p15', 'p20', 'p25', 'p30', 'p35', 'p40', 'p45', 'p50', 'p55', 'p60', 'p65', 'p70', 'p75', 'p80', 'p85', 'p90', 'p95'],
+  columns: EVERY_FIFTH_PERCENTILE,
   rows: [
     ['M', 60, 64, -7.3, -5.5, -4.4, -3.4, -2.6, -1.9, -1.3, -0.6, 0.0, 0.6, 1.2, 1.8, 2.5, 3.1, 3.8, 4.6, 5.6, 6.7, 8.5],
     ['M', 65, 69, -7.5, -5.9, -4.8, -3.9, -3.1, -2.4, -1.8, -1.1, -0.6, 0.0, 0.6, 1.1, 1.8, 2.4, 3.1, 3.9, 4.8, 5.9, 7.5],
@@ -27,7 +28,7 @@ export const CHAIR_SIT_AND_REACH = normTable({
 // prettier-ignore
 export const BACK_SCRATCH = normTable({
   source: 'rikli_jones',
-  columns: ['p5', 'p10', 'p15', 'p20', 'p25', 'p30', 'p35', 'p40', 'p45', 'p50', 'p55', 'p60', 'p65', 'p70', 'p75', 'p80', 'p85', 'p90', 'p95'],
+  columns: EVERY_FIFTH_PERCENTILE,
   rows: [
     ['M', 60, 64, -11.3, -9.5, -8.4, -7.4, -6.6, -5.9, -5.3, -4.6, -4.0, -3.4, -2.8, -2.2, -1.5, -0.9, -0.2, 0.6, 1.6, 2.7, 4.5],
     ['M', 65, 69, -12.1, -10.4, -9.2, -8.2, -7.4, -6.6, -6.0, -5.3, -4.7, -4.1, -3.5, -2.9, -2.2, -1.6, -0.8, 0.0, 1.0, 2.2, 3.9],

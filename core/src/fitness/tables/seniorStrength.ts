@@ -1,10 +1,11 @@
+import {EVERY_FIFTH_PERCENTILE} from './columns';
 import {normTable} from './normTable';
 
 /** Stands in 30 seconds. */
 // prettier-ignore
 export const CHAIR_STAND = normTable({
   source: 'rikli_jones',
-  columns: ['p5', 'p10', 'p15', 'p20', 'p25', 'p30', 'p35', 'p40', 'p45', 'p50', 'p55', 'p60', 'p65', 'p70', 'p75', 'p80', 'p85', 'p90', 'p95'],
+  columns: EVERY_FIFTH_PERCENTILE,
   rows: [
     ['M', 60, 64, 9, 11, 12, 13, 14, 14, 15, 15, 16, 16, 17, 17, 18, 19, 19, 20, 21, 22, 23],
     ['M', 65, 69, 8, 9, 11, 11, 12, 13, 13, 14, 15, 15, 16, 16, 17, 18, 18, 19, 20, 21, 23],
@@ -27,7 +28,7 @@ export const CHAIR_STAND = normTable({
 // prettier-ignore
 export const ARM_CURL = normTable({
   source: 'rikli_jones',
-  columns: ['p5', 'p10', 'p15', 'p20', 'p25', 'p30', 'p35', 'p40', 'p45', 'p50', 'p55', 'p60', 'p65', 'p70', 'p75', 'p80', 'p85', 'p90', 'p95'],
+  columns: EVERY_FIFTH_PERCENTILE,
   rows: [
     ['M', 60, 64, 11, 13, 14, 15, 16, 17, 17, 18, 18, 19, 20, 20, 21, 21, 22, 23, 24, 25, 27],
     ['M', 65, 69, 10, 12, 13, 14, 15, 16, 16, 17, 18, 18, 19, 20, 20, 21, 21, 23, 24, 25, 27],

@@ -1,10 +1,11 @@
+import {DECILES_AND_TAILS, PAPS_COLUMNS} from './columns';
 import {normTable} from './normTable';
 
 /** Centimetres on a box that has the toes at 26 cm. */
 // prettier-ignore
 export const SIT_AND_REACH = normTable({
   source: 'chms',
-  columns: ['p5', 'p10', 'p20', 'p30', 'p40', 'p50', 'p60', 'p70', 'p80', 'p90', 'p95'],
+  columns: DECILES_AND_TAILS,
   rows: [
     ['M', 12, 13, 8.8, 11.8, 15.7, 18.8, 21.6, 24.3, 27.0, 29.7, 32.7, 36.6, 39.5],
     ['M', 14, 15, 8.8, 11.7, 15.6, 18.7, 21.6, 24.4, 27.1, 29.9, 33.0, 36.8, 39.6],
@@ -41,7 +42,7 @@ export const SIT_AND_REACH = normTable({
 // prettier-ignore
 export const YOUTH_SIT_AND_REACH = normTable({
   source: 'paps',
-  columns: ['school_year', 'grade4_min', 'grade3_min', 'grade2_min', 'grade1_min'],
+  columns: PAPS_COLUMNS,
   rows: [
     ['M', 9, 9, 3, -4.0, 1.0, 5.0, 8.0],
     ['M', 10, 10, 4, -4.0, 1.0, 5.0, 8.0],
