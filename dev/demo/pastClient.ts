@@ -70,7 +70,7 @@ function addVisits(
   let sessionsLeft = buySessions(joinedDaysAgo);
   for (let daysAgo = joinedDaysAgo; daysAgo > -14 && sessionsLeft > 0; daysAgo -= 7) {
     const attendance =
-      daysAgo < 0 ? 'booked' : chance.weighted({attended: 26, no_show: 2, cancelled: 3});
+      daysAgo < 0 ? 'booked' : chance.weighted({no_show: 2, attended: 26, cancelled: 3});
     client.add('bookings', {start: timeAgo(daysAgo, time), durationMin: 50, attendance});
     if (attendance !== 'cancelled') sessionsLeft--;
     if (sessionsLeft > 0 || daysAgo < 0) continue;
@@ -102,7 +102,7 @@ export function addPastClient(demo: Demo, arrival: Arrival): void {
   const region = chance.pick(SITES);
   const side = chance.pick(['L', 'R'] as const);
   const [, usualDays, movement, normal] = COMPLAINTS[region];
-  const onsetDaysAgo = joinedDaysAgo + chance.between(1, 6);
+  const onsetDaysAgo = joinedDaysAgo + chance.between(0, 1);
   const healedDaysAgo = onsetDaysAgo - Math.round((usualDays * chance.between(55, 150)) / 100);
   client.add('injuries', {
     region,

@@ -21,6 +21,9 @@ test('check 8: a booking marked No-show shows in Stats as 1 no-show for that day
   const today = phone.text('Today').locator('..');
   await expect(today).toHaveText('Today1 no-show');
 
+  await phone.page.getByRole('img', {name: /^Attendance\./}).click({position: {x: 2, y: 60}});
+  await expect(phone.text(/^1 [A-Z][a-z]{2}$/)).toBeVisible();
+
   await test.step('offline, the last figures show with their date', async () => {
     await phone.setSwitch('No network', true);
     await phone.choose('Year');
@@ -77,6 +80,11 @@ test("check 10: the admin sees 3 and 5 clients, and cannot edit a trainer's asse
   await ana.put(flexion, {value: 90, unit: 'deg'});
 
   const phone = await openApp(admin);
+  await phone.tab('Stats');
+  await expect(phone.text('among 8 active')).toBeVisible();
+  await phone.select('Trainer', 'Ben Ito');
+  await expect(phone.text('among 5 active')).toBeVisible();
+
   await openFromMore(phone, 'Trainers');
   await expect(phone.row('Ana Costa')).toHaveAccessibleName(/ 3 clients 1 assessment this month/);
   await expect(phone.row('Ben Ito')).toHaveAccessibleName(/ 5 clients 0 assessments this month/);

@@ -7,6 +7,9 @@ import {
 import {z} from 'zod';
 import type {Http} from '../http';
 
+/** A new time zone has the server go through every client before it answers. */
+const ZONE_CHANGE_TIMEOUT_MS = 60_000;
+
 export function changeProfile(http: Http, body: {displayName: string}): Promise<void> {
   return http.request({method: 'PATCH', path: '/me', body}, z.void());
 }
@@ -16,7 +19,10 @@ export function changePassword(http: Http, body: PasswordChange): Promise<void> 
 }
 
 export function changeFacility(http: Http, body: FacilityPatch): Promise<void> {
-  return http.request({method: 'PATCH', path: '/facility', body}, z.void());
+  return http.request(
+    {method: 'PATCH', path: '/facility', body, timeoutMs: ZONE_CHANGE_TIMEOUT_MS},
+    z.void(),
+  );
 }
 
 export function requestDeletion(http: Http, body: DeletionRequest): Promise<unknown> {

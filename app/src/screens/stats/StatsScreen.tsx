@@ -19,6 +19,7 @@ import {useToday} from '../../hooks/me';
 import {useLastStatsQuery, useStats} from '../../hooks/stats';
 import {TrainerFilter, useTrainerFilter} from '../admin/components/TrainerFilter';
 import {Dashboard} from './components/Dashboard';
+import {Outgoing} from './components/Outgoing';
 import {PeriodStepper} from './components/PeriodStepper';
 import {RangeFields} from './components/RangeFields';
 import {usePeriodWords} from './usePeriodWords';
@@ -75,12 +76,9 @@ export function StatsScreen(): ReactNode {
           </View>
         )}
       </View>
-      <View
-        aria-busy={stats.isPlaceholderData}
-        className="gap-2.5"
-        style={{opacity: stats.isPlaceholderData ? 0.5 : 1}}>
+      <Outgoing when={stats.isPlaceholderData}>
         <ServerRead query={stats}>{data => <Dashboard stats={data} />}</ServerRead>
-      </View>
+      </Outgoing>
       {stats.isLoadingError && lastQuery && (
         <Button
           variant="card"

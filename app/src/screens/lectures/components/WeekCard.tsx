@@ -42,12 +42,13 @@ export function WeekCard({
   editable: boolean;
 }): ReactNode {
   const {t} = useTranslation('lectures');
+  const format = useFormat();
   const navigation = useNavigate();
   const dates = usePeriodWords()(weekAround(monday));
   const name = NAMED_WEEKS[daysBetween(weekAround(useToday()).from, monday)];
   return (
     <Card
-      title={name ? t(`weeks.${name}`) : dates}
+      title={t(`weeks.${name ?? 'of'}`, {day: format.day(monday)})}
       action={name && <Text variant="caption">{dates}</Text>}>
       <Rows>
         {lectures.map(lecture => (

@@ -132,9 +132,12 @@ export function Bars({title, bars}: {title: string; bars: Bar[]}): ReactNode {
           {width > 0 && <Plot bars={bars} chosen={chosen} width={width} />}
         </View>
       </View>
-      <Text variant="caption">
-        {touched >= 0 ? readings[chosen] : t('highest', {reading: readings[chosen]})}
-      </Text>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="caption">
+          {touched >= 0 ? touchedName : t('highest', {name: bars[chosen]?.name})}
+        </Text>
+        <Text variant="label">{bars[chosen]?.words}</Text>
+      </View>
     </View>
   );
 }

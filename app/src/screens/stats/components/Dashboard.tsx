@@ -9,6 +9,7 @@ import {AttendanceCard} from './AttendanceCard';
 import {HeadlineTiles} from './HeadlineTiles';
 import {InjurySitesCard, RecoveryCard} from './InjuryCards';
 import {ActiveByYearCard, AgeAndGenderCard, RegistrationsCard, RenewalCard} from './MemberCards';
+import {Outgoing} from './Outgoing';
 import {SalesCard} from './SalesCard';
 
 const Charts = memo(function Charts({stats}: {stats: Stats}): ReactNode {
@@ -51,7 +52,9 @@ export function Dashboard({stats}: {stats: Stats}): ReactNode {
   return (
     <>
       <HeadlineTiles stats={stats} />
-      {charted ? <Charts stats={charted} /> : <Skeleton />}
+      <Outgoing when={charted !== stats}>
+        {charted ? <Charts stats={charted} /> : <Skeleton />}
+      </Outgoing>
     </>
   );
 }

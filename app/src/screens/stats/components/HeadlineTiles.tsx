@@ -15,8 +15,12 @@ import {useHeadlineFigures, type HeadlineFigure} from '../useHeadlineFigures';
 import {usePeriodWords} from '../usePeriodWords';
 
 const TABLET_WIDTH = 720;
+
 /** A longer value, such as a year's sales, is set smaller so that it stays on one line. */
-const LONGEST_BIG_VALUE = 9;
+function variantFor({length}: string): 'figure' | 'heading' | 'label' {
+  if (length <= 7) return 'figure';
+  return length <= 12 ? 'heading' : 'label';
+}
 
 function ChangeChip({change}: Pick<HeadlineFigure, 'change'>): ReactNode {
   const {t} = useTranslation('stats');
@@ -46,7 +50,7 @@ function Tile({figure, onPress}: {figure: HeadlineFigure; onPress: () => void}):
         <Icon shape={Info} size={14} colour="soft" />
       </View>
       <View className="min-h-[32px] justify-center">
-        <Text variant={value.length > LONGEST_BIG_VALUE ? 'heading' : 'figure'}>{value}</Text>
+        <Text variant={variantFor(value)}>{value}</Text>
       </View>
       <Text variant="caption">{counts}</Text>
       <View className="mt-auto flex-row pt-2">
