@@ -2,7 +2,7 @@ import {partition} from 'es-toolkit';
 import {between, capsule, disc, distance, headingOf, radians, step, type Capsule} from './geometry';
 import {layer, type Layer} from './layer';
 import type {FigureJoint, FigureSegment, Pose} from './pose';
-import {TURN_OF_VIEW, breadthOf, type Joints} from './skeleton';
+import {TURN_OF_VIEW, breadthOf, isFromSide, type Joints} from './skeleton';
 
 const HEAD_RADIUS = 6.8;
 const FAR_OPACITY = 0.42;
@@ -57,7 +57,7 @@ function fleshOf(segment: FigureSegment, pose: Pose, joints: Joints): Capsule[] 
   const [from, to] = [joints[start], joints[end]];
   const flesh = [capsule(from, to, fromRadius, toRadius)];
   const flanks = FLANKS[segment];
-  if (flanks) {
+  if (flanks && (pose.twist || !isFromSide(pose))) {
     const lower = flanks[0] * breadthOf(pose);
     const upper = flanks[1] * breadthOf(pose, segment === 'chest' ? pose.twist : 0);
     for (const across of [90, -90].map(turn => headingOf(from, to) + turn)) {
@@ -100,7 +100,7 @@ export function bodyLayers(pose: Pose, joints: Joints): Layer[] {
 
   const farLeg: FigureSegment[] = ['farThigh', 'farShin', 'farFoot'];
   const farArm: FigureSegment[] = ['farUpperArm', 'farForearm', 'farHand'];
-  const fromSide = (pose.view ?? 'side') === 'side';
+  const fromSide = isFromSide(pose);
   const kneeRaised = distance(joints.knee, joints.collar) < 36;
   return [
     ...(fromSide ? part([...farLeg, ...farArm], FAR_OPACITY) : []),

@@ -52,13 +52,15 @@ function pointsOf(root: StagePoint, bones: Bones, {lengths}: LimbBuild): LimbPoi
   return [root, middle, end, between(end, tip, 0.55), tip];
 }
 
+export const isFromSide = ({view = 'side'}: Pose): boolean => view === 'side';
+
 /** How much of the body's breadth shows: all of it face on, none from the side. */
-export function breadthOf({view = 'side'}: Pose, twist = 0): number {
-  return Math.cos(radians((view === 'side' ? 90 : 0) + twist));
+export function breadthOf(pose: Pose, twist = 0): number {
+  return Math.cos(radians((isFromSide(pose) ? 90 : 0) + twist));
 }
 
 export function jointsOf(pose: Pose, sacrum: StagePoint): Joints {
-  const faceOn = (pose.view ?? 'side') !== 'side';
+  const faceOn = !isFromSide(pose);
   const [pelvis = 180, lumbar = pelvis, chest = lumbar] = pose.spine ?? [];
   const [neck = headingOfBone(chest), skull = headingOfBone(neck)] = pose.head ?? [];
   const waist = follow(sacrum, pelvis, 6);

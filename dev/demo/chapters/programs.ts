@@ -50,8 +50,7 @@ export async function addPrograms({cast, dayAgo, tx, facility}: Demo): Promise<v
   prescribe(cast.minjun, 42);
   prescribe(cast.minjun, 1, 'Before and after every swim.', [programItemFor(sculling)]);
   prescribe(cast.tomas, 43, '', [programItemFor(wobbleBoard, 'L')]);
-  prescribe(cast.ana, 116);
-  prescribe(cast.ana, 0, 'Once in the morning and once after lunch, at your desk.');
+  prescribe(cast.ana, 116, 'Once in the morning and once after lunch, at your desk.');
   prescribe(cast.helen, 0, 'Keep a steady chair within reach.');
   prescribe(cast.walter, 96);
   prescribe(cast.priya, 14, 'On the days that you do not run.');

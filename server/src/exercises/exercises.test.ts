@@ -63,15 +63,13 @@ test('bad fields are named, and of two requests for the last place one is refuse
     instructions: 'invalid',
   });
 
-  await server.services.db
-    .insert(exercises)
-    .values(
-      range(MAX_FACILITY_EXERCISES - 1).map(() => ({
-        id: randomUUID(),
-        facilityId: admin.facility.id,
-        ...SLED,
-      })),
-    );
+  await server.services.db.insert(exercises).values(
+    range(MAX_FACILITY_EXERCISES - 1).map(() => ({
+      id: randomUUID(),
+      facilityId: admin.facility.id,
+      ...SLED,
+    })),
+  );
   const answers = await Promise.all(range(2).map(() => admin.call('POST', '/exercises', SLED)));
   expect(answers.map(({status}) => status).sort()).toEqual([201, 413]);
 });

@@ -59,6 +59,7 @@ export function ExerciseFormScreen({route, navigation}: ScreenProps<'ExerciseFor
       />
       <Field
         multiline
+        numberOfLines={8}
         label={t('own.steps')}
         hint={t('own.stepsHint')}
         {...form.field('instructions')}

@@ -1,16 +1,16 @@
-import {trainsClient, type Bundle, type Category} from '@plumbline/core';
+import {trainsClient, type Bundle, type Category, type ProgramItem} from '@plumbline/core';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
-import {EmptyState, Notice} from '../../components/States';
+import {EmptyState} from '../../components/States';
 import {useMe} from '../../hooks/me';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
-import {useNavigate} from '../../navigation/useNavigate';
 import {EarlierPrograms} from './components/EarlierPrograms';
 import {ExercisePicker} from './components/ExercisePicker';
 import {HandoutButton} from './components/HandoutButton';
+import {HeldRegionsCard} from './components/HeldRegionsCard';
 import {ItemSheet} from './components/ItemSheet';
 import {OffersCard} from './components/OffersCard';
 import {ProgramGroups} from './components/ProgramGroups';
@@ -19,19 +19,19 @@ import {useProgramDraft} from './useProgramDraft';
 
 export function ProgramTab({bundle}: {bundle: Bundle}): ReactNode {
   const {t} = useTranslation('program');
-  const navigation = useNavigate();
   const mayEdit = trainsClient(useMe().profile, bundle.client);
   const draft = useProgramDraft(bundle);
   const [addingTo, setAddingTo] = useState<Category | 'all'>();
-  const [openPlace, setOpenPlace] = useState<number>();
+  const [opened, setOpened] = useState<ProgramItem>();
   useLeaveGuard(draft);
 
   const {items, isDirty, precautions} = draft;
-  const openItem = openPlace === undefined ? undefined : items[openPlace];
-  const held = [...precautions.held].map(region => t(`common:regions.${region}`));
+  const openItem = items.find(
+    ({exerciseId, side}) => exerciseId === opened?.exerciseId && side === opened.side,
+  );
   const isEmpty = items.length === 0 && !isDirty;
   const needsSaving = mayEdit && !isEmpty && (isDirty || !draft.saved);
-  const emptyReason = held.length > 0 ? 'held' : 'message';
+  const emptyReason = precautions.held.size > 0 ? 'held' : 'message';
 
   return (
     <Screen
@@ -57,17 +57,7 @@ export function ProgramTab({bundle}: {bundle: Bundle}): ReactNode {
           </>
         )
       }>
-      {held.length > 0 && (
-        <Notice tone="severe" text={t('held.notice', {regions: held.join(', ')})}>
-          <Button
-            variant="link"
-            label={t('held.open')}
-            onPress={() =>
-              navigation.navigate('ClientDetail', {clientId: bundle.client.id, screen: 'Findings'})
-            }
-          />
-        </Notice>
-      )}
+      <HeldRegionsCard clientId={bundle.client.id} held={precautions.held} />
       {!isEmpty && <ProgramHeading {...draft} />}
       {mayEdit && !isDirty && draft.offers.length > 0 && <OffersCard {...draft} />}
       {isEmpty ? (
@@ -84,21 +74,14 @@ export function ProgramTab({bundle}: {bundle: Bundle}): ReactNode {
           items={items}
           precautions={precautions}
           onAdd={mayEdit ? setAddingTo : undefined}
-          onOptions={mayEdit ? item => setOpenPlace(items.indexOf(item)) : undefined}
+          onOptions={mayEdit ? setOpened : undefined}
         />
       )}
       <EarlierPrograms programs={draft.earlier} />
       {addingTo && (
         <ExercisePicker {...draft} category={addingTo} onClose={() => setAddingTo(undefined)} />
       )}
-      {openItem && (
-        <ItemSheet
-          key={openItem.exerciseId}
-          {...draft}
-          item={openItem}
-          onClose={() => setOpenPlace(undefined)}
-        />
-      )}
+      {openItem && <ItemSheet {...draft} item={openItem} onClose={() => setOpened(undefined)} />}
     </Screen>
   );
 }

@@ -49,7 +49,11 @@ export function ItemActions({
     const place = items.indexOf(item);
     edit(all => all.filter(other => other !== item));
     showToast(t('item.removed'), () =>
-      edit(all => [...all.slice(0, place), item, ...all.slice(place)]),
+      edit(all => {
+        // It may have been added again from the library in the meantime.
+        const others = all.filter(({exerciseId}) => exerciseId !== item.exerciseId);
+        return [...others.slice(0, place), item, ...others.slice(place)];
+      }),
     );
   }
 

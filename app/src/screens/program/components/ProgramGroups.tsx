@@ -5,10 +5,10 @@ import {
   type Precautions,
   type ProgramItem,
 } from '@plumbline/core';
-import {compact} from 'es-toolkit';
+import {compact, isEqual} from 'es-toolkit';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Plus from 'lucide-react-native/icons/plus';
-import type {ReactNode} from 'react';
+import {memo, useDeferredValue, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -64,6 +64,12 @@ function ItemRow({item, precautions, onOptions}: RowOptions & {item: ProgramItem
   );
 }
 
+// Compared by value, because a save or a sync hands back copies of unchanged items.
+const SteadyItemRow = memo(ItemRow, isEqual);
+
+/** Enough of a group to fill the screen. The rest of a long program follows a frame later. */
+const FIRST_ROWS = 6;
+
 /** A card for each category. Without the two handlers it is read-only, and leaves out empty ones. */
 export function ProgramGroups({
   items,
@@ -71,6 +77,7 @@ export function ProgramGroups({
   ...options
 }: RowOptions & {items: ProgramItem[]; onAdd?: (category: Category) => void}): ReactNode {
   const {t} = useTranslation('program');
+  const rows = useDeferredValue(Infinity, FIRST_ROWS);
   return CATEGORIES.map(category => {
     const title = t(`categories.${category}`);
     const group = items.filter(item => item.category === category);
@@ -93,8 +100,8 @@ export function ProgramGroups({
           <Text variant="caption">{t('emptyGroup')}</Text>
         ) : (
           <Rows>
-            {group.map((item, place) => (
-              <ItemRow key={`${item.exerciseId}/${place}`} item={item} {...options} />
+            {group.slice(0, rows).map((item, place) => (
+              <SteadyItemRow key={place} item={item} {...options} />
             ))}
           </Rows>
         )}

@@ -21,7 +21,7 @@ export function ProgramHeading({saved, items, isDirty, hasFindings}: ProgramDraf
           detail={programSizeWords(items, t)}
           trailing={
             saved && !isDirty ? (
-              <Chip tone="good" label={t('common:saved')} />
+              <Chip tone="good" label={t('isSaved')} />
             ) : (
               <Chip tone="mild" label={t('notSaved')} />
             )

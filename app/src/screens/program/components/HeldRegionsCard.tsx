@@ -1,0 +1,30 @@
+import type {Precautions} from '@plumbline/core';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../../components/Card';
+import {Row, Rows} from '../../../components/Row';
+import {useNavigate} from '../../../navigation/useNavigate';
+
+export function HeldRegionsCard({
+  clientId,
+  held,
+}: Pick<Precautions, 'held'> & {clientId: string}): ReactNode {
+  const {t} = useTranslation('program');
+  const navigation = useNavigate();
+  if (held.size === 0) return null;
+  const regions = [...held].map(region => t(`common:regions.${region}`)).join(', ');
+  return (
+    <Card>
+      <Rows>
+        <Row
+          destructive
+          icon={CircleAlert}
+          title={t('held.title', {regions})}
+          detail={t('held.cure')}
+          onPress={() => navigation.navigate('ClientDetail', {clientId, screen: 'Findings'})}
+        />
+      </Rows>
+    </Card>
+  );
+}
