@@ -68,6 +68,7 @@ test('check 7: three photos are saved offline, then upload and go from Submitted
   }
   await phone.tap('Send to analysis');
   await expect(phone.text(/Analysed on this phone/)).toBeVisible();
+  await expect(phone.page.getByLabel('Status: Submitted')).toBeVisible();
   await expect(phone.text('Uploading 1 of 3')).toBeVisible();
   expect((await stored()).assessments).toEqual([]);
 
@@ -76,6 +77,7 @@ test('check 7: three photos are saved offline, then upload and go from Submitted
     status: 'analysed',
     media: [{uploaded: true}, {uploaded: true}, {uploaded: true}],
   });
+  await expect(phone.page.getByLabel('Status: Analysed')).toBeVisible();
   await expect(phone.text(/Uploading|Analysed on this phone/)).toHaveCount(0);
 });
 
@@ -177,7 +179,7 @@ test('points are placed under a pinch, dragged, nudged, undone and straightened'
 
   await phone.tap('Skip');
   await phone.tap('Skip');
-  await editor.tap(FRONT, ['acromion.L', 'acromion.R']);
+  for (const name of ['acromion.L', 'acromion.R']) await page.touchscreen.tap(...(await at(name)));
   await phone.tap('Swap');
   await expect(drawn('6°')).toBeVisible();
 

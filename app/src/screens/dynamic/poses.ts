@@ -16,7 +16,7 @@ export const TEST_POSES: Record<DynamicTest, Record<'front' | 'side', Pose>> = {
         [-125, 0.9],
       ],
     },
-    side: {spine: [148], head: [165], leg: [82, -28], arm: [90]},
+    side: {spine: [148], head: [165], leg: [82, -28, 84], arm: [90]},
   },
   step_up: {
     front: {
@@ -44,6 +44,6 @@ export const TEST_POSES: Record<DynamicTest, Record<'front' | 'side', Pose>> = {
       ],
       arm: [70, 80],
     },
-    side: {spine: [156], head: [168], leg: [52, -24], farLeg: [62, 58], arm: [90]},
+    side: {spine: [156], head: [168], leg: [52, -24, 84], farLeg: [62, 58], arm: [90]},
   },
 };

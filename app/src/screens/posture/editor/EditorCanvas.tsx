@@ -1,7 +1,7 @@
-import type {PictureOverlay, PictureSize} from '@plumbline/core';
+import {pictureOverlay, type Landmark, type PictureSize, type Side} from '@plumbline/core';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import type {PropsWithChildren, ReactNode} from 'react';
+import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
@@ -10,35 +10,40 @@ import {IconButton} from '../../../components/Button';
 import {WHOLE_PICTURE, centredOn, onStage} from '../picture/framing';
 import {OverlayLayer} from '../picture/OverlayLayer';
 import {PictureLayer} from '../picture/PictureLayer';
-import {slotOf, type ShownPicture} from '../picture/pictureSet';
+import {readingsOf, slotOf, type ShownPicture} from '../picture/pictureSet';
+import {placed, type Editing} from './editing';
 import {Magnifier} from './Magnifier';
-import {usePointDrag, type DragHandlers} from './usePointDrag';
+import {usePointDrag} from './usePointDrag';
 import {useZoom} from './useZoom';
 
 const BUTTON_ZOOM = 2.5;
 
-interface Props extends DragHandlers, PropsWithChildren {
+interface Props extends PropsWithChildren {
   stage: PictureSize;
-  picture: ShownPicture;
-  overlay: PictureOverlay;
-  selected: string | null;
-  isHolding: boolean;
+  stored: ShownPicture;
+  side?: Side;
+  editing: Editing;
+  onDrop: (point: Landmark) => void;
 }
 
 /** The picture under the fingers. Its children are further round buttons. */
-export function EditorCanvas({
-  stage,
-  picture,
-  overlay,
-  selected,
-  isHolding,
-  children,
-  ...handlers
-}: Props): ReactNode {
+export function EditorCanvas({stage, stored, side, editing, onDrop, children}: Props): ReactNode {
   const {t} = useTranslation('posture');
+  // Kept here, so that a drag redraws the picture and not the whole screen.
+  const [held, setHeld] = useState<Landmark | null>(null);
+  const {markup, selected} = held ? placed(editing, held) : editing;
+  const picture = {...stored, ...markup};
+  const overlay = pictureOverlay(picture, readingsOf(picture, side));
   const zooming = useZoom(stage, picture);
   const framing = {stage, picture, zoom: zooming.zoom};
-  const drag = usePointDrag({framing, dots: overlay.dots, onSlide: zooming.slideBy, ...handlers});
+  const drag = usePointDrag({
+    framing,
+    dots: overlay.dots,
+    onSlide: zooming.slideBy,
+    target: editing.target,
+    onHold: setHeld,
+    onDrop,
+  });
   const dot = overlay.dots.find(({name}) => name === selected);
   const spot = dot && onStage(dot, framing);
   const isZoomed = zooming.zoom.scale > 1;
@@ -73,7 +78,7 @@ export function EditorCanvas({
         />
         {children}
       </View>
-      <Magnifier framing={framing} spot={isHolding ? spot : undefined} />
+      <Magnifier framing={framing} spot={held ? spot : undefined} />
     </>
   );
 }

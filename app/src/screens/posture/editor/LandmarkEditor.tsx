@@ -1,4 +1,4 @@
-import {markupOf, pictureOverlay, type Landmark, type Side} from '@plumbline/core';
+import {markupOf, type Side} from '@plumbline/core';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -48,12 +48,9 @@ export function LandmarkEditor({picture: stored, set, names, side, onDone}: Prop
   const {vibrate} = useDevice();
   const [editing, setEditing] = useState(() => startEditing(names, markupOf(stored)));
   const [saved, setSaved] = useState(editing.markup);
-  const [held, setHeld] = useState<Landmark | null>(null);
   const [tool, setTool] = useState<'points' | 'straighten' | 'list'>('points');
 
-  const shown = held ? placed(editing, held) : editing;
-  const picture = {...stored, ...shown.markup};
-  const readings = readingsOf(picture, side);
+  const picture = {...stored, ...editing.markup};
   const isStraightening = tool === 'straighten';
 
   async function save(): Promise<boolean> {
@@ -117,12 +114,9 @@ export function LandmarkEditor({picture: stored, set, names, side, onDone}: Prop
           picture.uri ? (
             <EditorCanvas
               stage={stage}
-              picture={picture}
-              overlay={pictureOverlay(picture, readings)}
-              target={isStraightening ? null : editing.target}
-              selected={shown.selected}
-              isHolding={held !== null}
-              onHold={setHeld}
+              stored={stored}
+              side={side}
+              editing={isStraightening ? {...editing, target: null} : editing}
               onDrop={point => {
                 vibrate('tick');
                 setEditing(now => placed(now, point));
@@ -146,10 +140,10 @@ export function LandmarkEditor({picture: stored, set, names, side, onDone}: Prop
       </Stage>
       <View className="min-h-[60px] justify-center">
         <ViewWarning
-          picture={{...stored, ...editing.markup}}
+          picture={picture}
           onSwap={points => setEditing(now => withPoints(now, points))}
           onTurn={view => set.turn(stored, view)}>
-          <LiveFindings kind={stored.kind} readings={readings} />
+          <LiveFindings kind={stored.kind} readings={readingsOf(picture, side)} />
         </ViewWarning>
       </View>
       {tool === 'list' && (

@@ -7,16 +7,13 @@ import {landmarkUnder, onStage, type Framing} from '../picture/framing';
 /** How near a touch must be to take hold of a point. Ankles lie close, so less while placing. */
 const REACH = {placing: 7, adjusting: 24};
 
-export interface DragHandlers {
+interface Options {
   target: string | null;
-  /** The point under the finger, or null once there is none. */
-  onHold: (point: Landmark | null) => void;
   onDrop: (point: Landmark) => void;
-}
-
-interface Options extends DragHandlers {
   framing: Framing;
   dots: PictureOverlay['dots'];
+  /** The point under the finger, or null once there is none. */
+  onHold: (point: Landmark | null) => void;
   onSlide: (by: PicturePoint) => void;
 }
 

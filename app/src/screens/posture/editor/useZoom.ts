@@ -49,7 +49,7 @@ export function useZoom(stage: PictureSize, {width, height}: PictureSize): Zoomi
           )
           .onEnd(() => scheduleOnRN(setZoom, live.get())),
       ),
-    [live, stage, fitted],
+    [live, focus, stage, fitted],
   );
 
   function show(from: Zoom, by: PicturePoint): void {
