@@ -38,6 +38,39 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "class_students" (
+	"class_id" uuid NOT NULL,
+	"profile_id" uuid NOT NULL,
+	CONSTRAINT "class_students_class_id_profile_id_pk" PRIMARY KEY("class_id","profile_id")
+);
+--> statement-breakpoint
+CREATE TABLE "class_values" (
+	"class_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"comparison_id" text NOT NULL,
+	"subject" text NOT NULL,
+	"key" text NOT NULL,
+	"value" double precision NOT NULL,
+	"unit" text NOT NULL,
+	"first_value" double precision NOT NULL,
+	"attempts" integer DEFAULT 1 NOT NULL,
+	"submitted_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "class_values_class_id_author_id_comparison_id_pk" PRIMARY KEY("class_id","author_id","comparison_id")
+);
+--> statement-breakpoint
+CREATE TABLE "classes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"instructor_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"code" text NOT NULL,
+	"open" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"subjects" jsonb NOT NULL,
+	"changes" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "classes_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
 CREATE TABLE "exercises" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"facility_id" uuid NOT NULL,
@@ -263,6 +296,11 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_auth_id_accounts_id_fk" FOREIGN 
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "class_students" ADD CONSTRAINT "class_students_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "class_students" ADD CONSTRAINT "class_students_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "class_values" ADD CONSTRAINT "class_values_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "class_values" ADD CONSTRAINT "class_values_author_id_profiles_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "classes" ADD CONSTRAINT "classes_instructor_id_profiles_id_fk" FOREIGN KEY ("instructor_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exercises" ADD CONSTRAINT "exercises_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lectures" ADD CONSTRAINT "lectures_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -289,6 +327,9 @@ ALTER TABLE "record_marks" ADD CONSTRAINT "record_marks_client_id_clients_id_fk"
 CREATE INDEX "profiles_facility" ON "profiles" USING btree ("facility_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_profile" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "class_students_profile" ON "class_students" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "class_values_author" ON "class_values" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "classes_instructor" ON "classes" USING btree ("instructor_id");--> statement-breakpoint
 CREATE INDEX "exercises_facility" ON "exercises" USING btree ("facility_id");--> statement-breakpoint
 CREATE INDEX "invites_facility" ON "invites" USING btree ("facility_id");--> statement-breakpoint
 CREATE INDEX "lectures_facility" ON "lectures" USING btree ("facility_id");--> statement-breakpoint
