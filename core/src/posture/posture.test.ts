@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 import {cameraAttitude} from './level';
 import {pictureOverlay} from './overlay';
-import {crossedLandmarks, uncrossedLandmarks} from './picture';
+import {crossedLandmarks, uncrossedLandmarks} from './views';
 import {facesOtherWay, postureLandmarks, readPosture} from './readings';
 import {evaluatePosture, postureRules} from './rules';
 import {along, anyPicture, anySize, mirrored, pictureWith, subjectWith} from './testing/pictures';
