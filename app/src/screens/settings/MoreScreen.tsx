@@ -17,6 +17,7 @@ import {Screen} from '../../components/Screen';
 import {useFacility, useMe} from '../../hooks/me';
 import {useKnownStaff} from '../../hooks/trainers';
 import {useNavigate} from '../../navigation/useNavigate';
+import {DeletionNotice} from './components/DeletionNotice';
 
 const GROUPS = [
   {
@@ -58,6 +59,7 @@ export function MoreScreen(): ReactNode {
           trailing={<Chip tone="accent" label={t(`common:roles.${profile.role}`)} />}
         />
       </Card>
+      <DeletionNotice />
       {GROUPS.filter(({audience}) => belongsTo(profile, audience)).map(({links}) => (
         <Card key={links[0][0]}>
           <Rows>

@@ -6,7 +6,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {refusalOf} from '../../../api/failure';
-import {Button, IconButton} from '../../../components/Button';
+import {IconButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {useConfirm} from '../../../components/Confirm';
 import {Dialog} from '../../../components/Dialog';
