@@ -59,6 +59,11 @@ test('a paper chart imported offline survives a restart, and is read with zoom o
   await tablet.page.mouse.move(350, 400, {steps: 8});
   await tablet.page.mouse.up();
   await expect.poll(async () => (await page(2).boundingBox()).x).toBeCloseTo(fitted.x, 0);
+  await tablet.tap('Zoom out');
+  await tablet.tap('Turn');
+  await expect
+    .poll(() => page(2).evaluate(image => image.clientWidth))
+    .toBe(Math.round(fitted.height));
 
   await tablet.tap('Remove page');
   await tablet.tap('Back');

@@ -12,6 +12,7 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import {describe, expect, test, vi} from 'vitest';
 import {printHandout, printReport} from '../../app/src/reports';
+import {paginate} from '../../app/src/reports/pdf/paginate';
 import {embedPhoto} from '../../app/src/reports/pdf/photo';
 import {wrapLines} from '../../app/src/reports/pdf/wrapLines';
 import {itemWords} from '../../app/src/screens/program/exerciseWords';
@@ -86,13 +87,13 @@ describe('the handout', () => {
 
   test('prints a Korean name in English, however it was composed, and marks letters that no font has', async () => {
     const job = await printJob(
-      newClient({name: `${'김순자 똠뷁'.normalize('NFD')} ก Nguyễn نور حداد`}).bundle,
+      newClient({name: `${'김순자 똠뷁'.normalize('NFD')} Nguyễn ก نور حداد`}).bundle,
     );
     const {text} = await proofread(
       'handout-korean-name',
       await printHandout(job, ALL_ITEMS.slice(0, 1)),
     );
-    expect(text).toContain('김순자 똠뷁 □ Nguyễn');
+    expect(text).toContain('김순자 똠뷁 Nguyễn □ نور حداد');
   });
 
   test.each([
@@ -279,6 +280,30 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
     expect(data[y * info.width + x]).toBeGreaterThan(200);
   },
 );
+
+test('pages hold every block, in order, whole and apart', () => {
+  const block = fc.record({
+    height: fc.integer({min: 1, max: 900}),
+    runningHead: fc.constantFrom(undefined, {height: 12, isHead: true}),
+  });
+  fc.assert(
+    fc.property(fc.array(block), blocks => {
+      const pages = paginate(blocks, 700, 7);
+      expect(
+        pages
+          .flat()
+          .map(({block}) => block)
+          .filter(({isHead}) => !isHead),
+      ).toEqual(blocks);
+      for (const page of pages) {
+        expect(page[0].block.runningHead).toBeUndefined();
+        page.forEach(({block, y, scale}, index) =>
+          expect(y + block.height * scale).toBeLessThan(page[index + 1]?.y ?? 700.001),
+        );
+      }
+    }),
+  );
+});
 
 test('wrapping loses no letter and overruns no line', () => {
   const words = fc.string({unit: fc.constantFrom('a', 'b', '가', '°', ' ', '\n'), size: 'medium'});

@@ -23,6 +23,8 @@ const PICTURES_WIDTH = 190;
 const PICTURE_HEIGHT = 83;
 const CAPTION_HEIGHT = 9;
 const TICK_BOX = 14;
+/** More than these run on in one paragraph, so that the card still fits a page. */
+const MOST_LISTED_STEPS = 20;
 
 function picture(pose: Pose, alongside: Pose, caption: string): Box {
   return drawing(PICTURE_HEIGHT, (canvas, width) => {
@@ -70,7 +72,7 @@ export function exerciseCard(
       chip({label: dose, tone: 'accent'}, TYPE.strong),
       chip({label: frequency, tone: 'neutral'}, TYPE.strong),
     ]),
-    stack(1.5, numbered),
+    steps.length > MOST_LISTED_STEPS ? text(steps.join(' · '), TYPE.body) : stack(1.5, numbered),
     note && notice({label: note, tone: 'mild'}, TYPE.body),
     reason && text(reason, TYPE.caption),
   ]);

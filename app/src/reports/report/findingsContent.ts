@@ -59,7 +59,8 @@ export function findingsContent(
   ).filter(({dismissed}) => !dismissed);
   const typeOf = new Map(bundle.assessments.map(({id, type}) => [id, type]));
   const resolved = clientFindings(bundle).resolved.filter(
-    ({assessmentId, resolvedOn}) =>
+    ({assessmentId, resolvedOn, dismissed}) =>
+      !dismissed &&
       assessments.every(({id}) => id !== assessmentId) &&
       assessments.some(({date, type}) => date === resolvedOn && type === typeOf.get(assessmentId)),
   );

@@ -193,7 +193,9 @@ export async function openMediaQueue({
   }
 
   await shelf.trim(id => !files.has(id));
-  await followRecords();
+  publish();
+  // A full disk must not keep the user out.
+  await followRecords().catch(noop);
   const unsubscribe = engine.subscribe(onSyncEvent);
 
   return {

@@ -2,13 +2,12 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, View} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {View} from 'react-native';
 import {IconButton} from '../../../components/Button';
 import {Screen, useBottomClearance} from '../../../components/Screen';
 import {EmptyState, ErrorState, Skeleton} from '../../../components/States';
+import {ThemedModal} from '../../../components/ThemedModal';
 import {useDevice} from '../../../native/device';
-import {ThemeColours} from '../../../themes/Theme';
 import {useViewableUri, viewableKey, type Viewable} from '../viewable';
 import {PhotoReader} from './PhotoReader';
 
@@ -50,27 +49,18 @@ export function MediaViewer({
   const {t} = useTranslation();
   const clearance = useBottomClearance();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}>
-      <GestureHandlerRootView style={{flex: 1}}>
-        <ThemeColours>
-          <Screen
-            root
-            wide
-            scrolls={false}
-            title={title}
-            dock={dock}
-            action={<IconButton icon={X} label={t('close')} onPress={onClose} />}>
-            <View className="flex-1" style={{paddingBottom: dock ? 10 : clearance}}>
-              <Content key={viewableKey(viewable)} title={title} viewable={viewable} />
-            </View>
-          </Screen>
-        </ThemeColours>
-      </GestureHandlerRootView>
-    </Modal>
+    <ThemedModal title={title} onClose={onClose}>
+      <Screen
+        root
+        wide
+        scrolls={false}
+        title={title}
+        dock={dock}
+        action={<IconButton icon={X} label={t('close')} onPress={onClose} />}>
+        <View className="flex-1" style={{paddingBottom: dock ? 10 : clearance}}>
+          <Content key={viewableKey(viewable)} title={title} viewable={viewable} />
+        </View>
+      </Screen>
+    </ThemedModal>
   );
 }
