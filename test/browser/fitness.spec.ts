@@ -1,10 +1,11 @@
+import type {AssessmentBody} from '@plumbline/core';
 import {expect, test} from '../support/browserTest';
 import {bornAged, dayAgo, openFitnessForm} from '../support/fitness';
 
 /** Every score that the server holds for a client, by test. */
 const scoresOf = (user, clientId) =>
   expect.poll(async () => {
-    const bodies: any[] = Object.values((await user.bundle(clientId)).bodies);
+    const bodies = Object.values<AssessmentBody>((await user.bundle(clientId)).bodies);
     return Object.fromEntries(
       bodies.flatMap(body => body.measurements).map(({key, value}) => [key, value]),
     );

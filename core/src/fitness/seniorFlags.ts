@@ -5,14 +5,14 @@ import {rowFor, type NormTable} from './tables/normTable';
 import {AT_RISK, FALL_RISK, INDEPENDENCE} from './tables/seniorStandards';
 
 /** A score held against one published limit. */
-export interface SeniorStandard {
+interface SeniorStandard {
   met: boolean;
   /** The worst score that meets it. Null where both sexes' tables apply and differ. */
   limit: number | null;
 }
 
 /** Each is null where the test or the age has no such limit, or where two tables disagree. */
-export interface SeniorStandards {
+interface SeniorStandards {
   /** Missing this one flags a risk of falling. */
   falls: SeniorStandard | null;
   /** Missing this one flags a risk of losing everyday mobility. */

@@ -4,7 +4,6 @@ import {
   openingBattery,
   previousMeasurements,
   type Bundle,
-  type FitnessBattery,
   type FitnessTest,
 } from '@plumbline/core';
 import {useKeepAwake} from 'expo-keep-awake';

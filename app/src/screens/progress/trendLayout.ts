@@ -3,7 +3,7 @@ import {uniq} from 'es-toolkit';
 
 export const PLOT = {left: 40, top: 8, bottom: 132, height: 158};
 
-export interface TrendLayout {
+interface TrendLayout {
   xOf: (day: Day) => number;
   yOf: (value: number) => number;
   /** The days and values to label, none crowding another. */

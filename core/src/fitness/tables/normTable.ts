@@ -1,7 +1,7 @@
 import {zipObject} from 'es-toolkit';
 
 /** The publications behind the tables. docs/rules/fitness.md cites each in full. */
-export type NormSource =
+type NormSource =
   | 'chms'
   | 'csep'
   | 'cstf'

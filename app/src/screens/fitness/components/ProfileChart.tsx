@@ -7,7 +7,7 @@ import {useTheme} from '../../../themes/Theme';
 import {TONES, type Tone} from '../../../themes/tones';
 import {insideBand, percentAlong} from './GradeBar';
 
-export interface Spoke {
+interface Spoke {
   name: string;
   tone: Tone;
   position: number;
