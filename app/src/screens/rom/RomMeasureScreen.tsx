@@ -10,7 +10,7 @@ import {useAssessmentDraft} from '../../hooks/assessments';
 import {useMe} from '../../hooks/me';
 import type {ScreenProps} from '../../navigation/routes';
 import {romCapture} from '../../store/romCaptureSlice';
-import {useAppDispatch} from '../../store/store';
+import {useAppDispatch, useAppSelector} from '../../store/store';
 import {RomMeasuringView} from './RomMeasuringView';
 
 type Props = ScreenProps<'RomMeasure'>;
@@ -63,6 +63,9 @@ function ClientRom({bundle, navigation, route}: Props & {bundle: Bundle}): React
 }
 
 export function RomMeasureScreen(props: Props): ReactNode {
+  // The query cache announces a save a tick late. Redrawing from here reads the new value together
+  // with the end of its capture, so the dial never blinks empty in between.
+  useAppSelector(state => state.romCapture.savedCount);
   return (
     <WithClient clientId={props.route.params.clientId}>
       {bundle => <ClientRom bundle={bundle} {...props} />}

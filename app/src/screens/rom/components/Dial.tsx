@@ -92,8 +92,10 @@ export function Dial({
   const gradientId = useId();
   const scale = scaleOf(movement);
   const share = shareOf(scale, value ?? 0);
-  const knob = pointAt(share, RADIUS.track);
-  const before = pointAt(shareOf(scale, lastVisit ?? 0), RADIUS.track);
+  const onTrack = (degrees: number): {cx: number; cy: number} => {
+    const {x, y} = pointAt(shareOf(scale, degrees), RADIUS.track);
+    return {cx: x, cy: y};
+  };
   const words = value === null ? null : angleWords(movement, value, voice);
 
   return (
@@ -122,8 +124,7 @@ export function Dial({
         )}
         {lastVisit !== undefined && (
           <Circle
-            cx={before.x}
-            cy={before.y}
+            {...onTrack(lastVisit)}
             r={5}
             fill={colours.soft}
             stroke={colours.card}
@@ -138,10 +139,9 @@ export function Dial({
             stroke={colours.ink}
           />
         )}
-        {words && (
+        {value !== null && (
           <Circle
-            cx={knob.x}
-            cy={knob.y}
+            {...onTrack(value)}
             r={11}
             fill={colours.card}
             stroke={colours.accent}

@@ -42,7 +42,7 @@ export function SetsButton({
       role="button"
       aria-label={progress ? `${t('sets.open')}: ${progress}` : t('sets.open')}
       onPress={onPress}
-      className="h-11 min-w-[44px] items-center justify-center rounded-full bg-card px-3 active:opacity-70">
+      className="h-11 min-w-[44px] items-center justify-center rounded-full bg-card px-2 active:opacity-70">
       <Text variant="label" colour="accent">
         {progress ?? t('sets.open')}
       </Text>
