@@ -62,8 +62,8 @@ test('scores are refused, confirmed or kept as typed, and imperial ones do not d
   await phone.fill('Push-ups', '0');
   await phone.field('Sit-ups in 1 min').pressSequentially('150');
   await expect(phone.text('Not saved. The possible range is 0–120.')).toBeVisible();
-  await phone.fill('Sit-and-reach', '4,5');
   await phone.tap('Plus or minus: Sit-and-reach');
+  await phone.page.keyboard.type('4,5');
   await phone.field('Grip strength').pressSequentially('95');
   await phone.tap('Review results');
   await expect(phone.field('Sit-ups in 1 min')).toBeFocused();

@@ -89,6 +89,7 @@ function FitnessEntry({bundle, navigation, route}: Props & {bundle: Bundle}): Re
             {...{test, client, taker, entry}}
             previous={previous.get(test)?.value}
             inputRef={input => void inputs.current.set(test, input)}
+            onFocusWanted={() => focus(test)}
             onNext={nextTest && (() => focus(nextTest))}
             onRun={() => navigation.navigate('FitnessRun', {clientId, test, age: taker.age})}>
             {test === 'sit_and_reach' && <BoxChoice entry={entry} onChoose={form.chooseBox} />}

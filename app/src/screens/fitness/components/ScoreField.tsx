@@ -36,7 +36,11 @@ export function ScoreField({
         accessibilityHint={unit}
         value={entry.text}
         onChangeText={entry.type}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          // The ± key and the choice of box change a score without the field ever losing focus.
+          if (entry.value !== null) entry.settle();
+        }}
         onBlur={() => {
           setFocused(false);
           entry.settle();
@@ -45,7 +49,6 @@ export function ScoreField({
         enterKeyHint={onNext ? 'next' : 'done'}
         inputMode={wholeNumber ? 'numeric' : 'decimal'}
         maxLength={8}
-        selectTextOnFocus
         placeholder="–"
         placeholderTextColor={colours.soft}
         keyboardAppearance={scheme}
