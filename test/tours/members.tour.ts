@@ -46,7 +46,7 @@ tour('members', async ({openApp, demo, shot, t}) => {
   await phone.tap(t('injuries:new'));
   await shot(phone, 'members-injury-form');
   await phone.tap(t('back'));
-  await phone.open(t('clients:profile.title'));
+  await phone.open(`${t('clients:profile.title')},`);
   await shot(phone, 'members-profile');
   await phone.tap(t('back'));
   await phone.tap(t('back'));

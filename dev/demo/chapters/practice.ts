@@ -51,7 +51,15 @@ const INJURIES: [keyof Cast, Region, Side, number, number | null, string][] = [
 
 const MARKS: Record<string, Attendance> = {a: 'attended', n: 'no_show', c: 'cancelled'};
 
-export function addPractice({cast, facility, services, dayAgo, timeAgo}: Demo): void {
+export function addPractice({
+  cast,
+  people,
+  facility,
+  services,
+  addClient,
+  dayAgo,
+  timeAgo,
+}: Demo): void {
   // Only the morning is ticked off, so that there is something left to mark at any hour.
   const doneBy = [toInstant(services.clock.now()), timeAgo(0, '11:00')].reduce((a, b) =>
     a < b ? a : b,
@@ -80,4 +88,11 @@ export function addPractice({cast, facility, services, dayAgo, timeAgo}: Demo): 
     const dates = {onset: dayAgo(onset), recovered: recovered === null ? null : dayAgo(recovered)};
     cast[who].add('injuries', {region, side, notes, ...dates});
   }
+
+  const leaver = addClient(
+    people.admin,
+    {name: 'Owen Pritchard', birthDate: dayAgo(14_000), sex: 'M'},
+    20,
+  );
+  leaver.apply({op: 'delete', resource: 'clients', id: leaver.bundle.client.id}, 9);
 }

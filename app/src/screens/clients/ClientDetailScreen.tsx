@@ -6,7 +6,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Wallet from 'lucide-react-native/icons/wallet';
-import type {ComponentType, ReactNode} from 'react';
+import {memo, type ComponentType, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {WithClient} from '../../components/WithClient';
 import {PillTabBar} from '../../navigation/PillTabBar';
@@ -21,13 +21,14 @@ import type {ClientTabName} from './routes';
 
 const Tabs = createBottomTabNavigator();
 
+// Memoised, or every tab visited so far would be drawn again at each change of tab.
 const TABS: Record<ClientTabName, ComponentType<{bundle: Bundle}>> = {
-  Assessments: AssessmentsTab,
-  Findings: FindingsTab,
-  Program: ProgramTab,
-  Injuries: InjuriesTab,
-  Attendance: AttendanceTab,
-  Payments: PaymentsTab,
+  Assessments: memo(AssessmentsTab),
+  Findings: memo(FindingsTab),
+  Program: memo(ProgramTab),
+  Injuries: memo(InjuriesTab),
+  Attendance: memo(AttendanceTab),
+  Payments: memo(PaymentsTab),
 };
 
 const ICONS = {

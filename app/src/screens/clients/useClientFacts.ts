@@ -14,7 +14,8 @@ export function useClientFacts(): (
     [
       t('age', {age: ageOn(birthDate, today)}),
       sex && t(`common:sex.${sex}`),
-      t('since', {month: format.day(firstRegisteredAt, 'month')}),
+      // Unbroken, so that on a narrow phone it moves to the next line whole.
+      t('since', {month: format.day(firstRegisteredAt, 'month')}).replace(/ /g, '\u00a0'),
     ]
       .filter(Boolean)
       .join(' · ');

@@ -1,7 +1,7 @@
 import {searchTerms, searchTextOf, type Client, type ClientStatus} from '@plumbline/core';
 import {partition} from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {memo, useMemo, useState, type ReactNode} from 'react';
+import {memo, useDeferredValue, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../../components/Avatar';
 import {Card} from '../../../components/Card';
@@ -18,6 +18,7 @@ import {NoClients} from './NoClients';
 import {StatusChip} from './StatusChip';
 
 const FILTERS = ['all', 'active', 'lapsed'] as const;
+const FIRST_SCREENFUL = 10;
 
 const searchTextFor = perRecord(searchTextOf);
 
@@ -50,6 +51,8 @@ export function ClientFinder({onChoose}: Props): ReactNode {
   const statusOf = useStatusOf();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  // A keystroke draws only the rows in sight; the rest follow when there is time.
+  const isSettled = useDeferredValue(filter + query) === filter + query;
 
   // The search text opens with the folded name, so it sorts the list too.
   const listings = useMemo(
@@ -85,7 +88,7 @@ export function ClientFinder({onChoose}: Props): ReactNode {
         />
       </Card>
       <CardList
-        items={shown}
+        items={isSettled ? shown : shown.slice(0, FIRST_SCREENFUL)}
         keyOf={({chart}) => chart.client.id}
         empty={
           <EmptyState

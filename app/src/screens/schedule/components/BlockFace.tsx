@@ -10,7 +10,17 @@ import {ATTENDANCE_TONES, type Visit} from '../visits';
 import {AttendanceChip} from './AttendanceChip';
 import {MarkButtons} from './MarkButtons';
 
-const ROOMY_WIDTH = 220;
+const FACES = {
+  wide: {box: 'rounded-xl pr-2.5', bar: 4, inset: 'px-3', name: 'strong', time: 'caption'},
+  medium: {box: 'rounded-lg', bar: 3, inset: 'px-1.5', name: 'label', time: 'tiny'},
+  narrow: {box: 'rounded-md', bar: 2, inset: 'pl-0.5', name: 'tiny', time: 'tiny'},
+} as const;
+
+function faceFor(width: number): keyof typeof FACES {
+  if (width >= 220) return 'wide';
+  return width >= 90 ? 'medium' : 'narrow';
+}
+
 const TWO_LINES_HEIGHT = 40;
 
 /** A visit on the timeline. It says as much as its size allows. */
@@ -26,33 +36,27 @@ export function BlockFace({
   const {ground, fill, text} = TONES[ATTENDANCE_TONES[booking.attendance]];
   const start = format.time(booking.start);
   const times = `${start}–${format.time(bookingEnd(booking))}`;
-  const isRoomy = width >= ROOMY_WIDTH;
+  const size = faceFor(width);
+  const face = FACES[size];
   const isTall = height >= TWO_LINES_HEIGHT;
   return (
     <View
-      className={`m-px flex-1 flex-row items-center self-stretch overflow-hidden ${ground} ${isRoomy ? 'rounded-xl pr-2.5' : 'rounded-md'}`}>
-      <View
-        className="self-stretch"
-        style={{width: isRoomy ? 4 : 2, backgroundColor: colours[fill]}}
-      />
+      className={`m-px flex-1 flex-row items-center self-stretch overflow-hidden ${ground} ${face.box}`}>
+      <View className="self-stretch" style={{width: face.bar, backgroundColor: colours[fill]}} />
       <View
         role="button"
         aria-label={`${client.name}, ${times}, ${t(`attendance.${booking.attendance}`)}`}
-        className={`flex-1 items-start justify-center self-stretch ${isRoomy ? 'px-3' : 'pl-0.5'}`}>
-        <Text
-          variant={isRoomy ? 'strong' : 'tiny'}
-          colour="ink"
-          numberOfLines={1}
-          className="text-left">
-          {width > ROOMY_WIDTH / 2 ? client.name : client.name.split(' ')[0]}
+        className={`flex-1 items-start justify-center self-stretch ${face.inset}`}>
+        <Text variant={face.name} colour="ink" numberOfLines={1} className="text-left">
+          {size === 'narrow' ? client.name.split(' ')[0] : client.name}
         </Text>
         {isTall && (
-          <Text variant={isRoomy ? 'caption' : 'tiny'} colour={text} numberOfLines={1}>
-            {isRoomy ? times : start}
+          <Text variant={face.time} colour={text} numberOfLines={1}>
+            {size === 'narrow' ? start : times}
           </Text>
         )}
       </View>
-      {isRoomy &&
+      {size === 'wide' &&
         isTall &&
         (booking.attendance === 'booked' ? (
           <View className="rounded-full bg-card pr-1">
