@@ -14,7 +14,7 @@ export async function startServerProcess({databaseUrl, mediaDir, services}: Test
   const [url] = await once(child, 'message');
   return {
     url: url as string,
-    /** Resident memory in bytes: now, and the most that it has ever been. */
+    /** Resident memory in bytes: now, and the most since it began to listen. */
     memory: async (): Promise<{now: number; peak: number}> => {
       child.send('memory');
       return (await once(child, 'message'))[0];

@@ -13,7 +13,8 @@ const api = await buildServer({
 });
 
 process.on('disconnect', () => process.exit());
-process.on('message', () =>
-  process.send?.({now: process.memoryUsage.rss(), peak: process.resourceUsage().maxRSS * 1024}),
-);
+// Sampled, because Linux's own high-water mark starts at the parent's.
+let peak = 0;
+setInterval(() => (peak = Math.max(peak, process.memoryUsage.rss())), 5);
+process.on('message', () => process.send?.({now: process.memoryUsage.rss(), peak}));
 process.send?.(await api.listen({host: '127.0.0.1', port}));

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {useState, type ReactNode} from 'react';
+import {memo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, IconButton} from '../../../components/Button';
@@ -13,12 +13,30 @@ interface Props {
   onRemove?: (page: Viewable) => void;
 }
 
+const Thumbnails = memo(function Thumbnails({
+  pages,
+  onOpen,
+}: {
+  pages: Viewable[];
+  onOpen: (index: number) => void;
+}): ReactNode {
+  const {t} = useTranslation('media');
+  return pages.map((page, index) => (
+    <Thumbnail
+      key={viewableKey(page)}
+      viewable={page}
+      width={69}
+      label={t('chart.page', {page: index + 1, total: pages.length})}
+      onPress={() => onOpen(index)}
+    />
+  ));
+});
+
 /** The pages of a paper chart in small. Each opens to be read. */
 export function ChartPages({pages, onRemove}: Props): ReactNode {
   const {t} = useTranslation('media');
   const [openIndex, setOpenIndex] = useState(-1);
   const openPage = pages[openIndex];
-  const nameOf = (index: number): string => t('chart.page', {page: index + 1, total: pages.length});
   const close = (): void => setOpenIndex(-1);
 
   const turnBy = (step: 1 | -1): ReactNode => (
@@ -33,18 +51,10 @@ export function ChartPages({pages, onRemove}: Props): ReactNode {
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      {pages.map((page, index) => (
-        <Thumbnail
-          key={viewableKey(page)}
-          viewable={page}
-          width={69}
-          label={nameOf(index)}
-          onPress={() => setOpenIndex(index)}
-        />
-      ))}
+      <Thumbnails pages={pages} onOpen={setOpenIndex} />
       {openPage && (
         <MediaViewer
-          title={nameOf(openIndex)}
+          title={t('chart.page', {page: openIndex + 1, total: pages.length})}
           viewable={openPage}
           onClose={close}
           dock={
