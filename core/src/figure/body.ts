@@ -8,6 +8,13 @@ const HEAD_RADIUS = 6.8;
 const FAR_OPACITY = 0.42;
 const OUTLINE = 1;
 
+const UPPER_ARM = [3.2, 2.6] as const;
+const FOREARM = [2.6, 1.8] as const;
+const HAND = [1.8, 1.3] as const;
+const THIGH = [4.9, 3.6] as const;
+const SHIN = [3.6, 2.3] as const;
+const FOOT = [2.8, 1.8] as const;
+
 /** Each segment's two joints, and its radius at each. */
 export const SEGMENTS: Record<FigureSegment, [FigureJoint, FigureJoint, number, number]> = {
   pelvis: ['sacrum', 'waist', 6.1, 5.6],
@@ -15,18 +22,18 @@ export const SEGMENTS: Record<FigureSegment, [FigureJoint, FigureJoint, number, 
   chest: ['ribs', 'collar', 6, 5.6],
   neck: ['collar', 'nape', 2.8, 2.5],
   head: ['nape', 'head', 2.5, HEAD_RADIUS],
-  upperArm: ['shoulder', 'elbow', 3.2, 2.6],
-  forearm: ['elbow', 'wrist', 2.6, 1.8],
-  hand: ['wrist', 'fingers', 1.8, 1.3],
-  thigh: ['hip', 'knee', 4.9, 3.6],
-  shin: ['knee', 'ankle', 3.6, 2.3],
-  foot: ['ankle', 'toes', 2.8, 1.8],
-  farUpperArm: ['farShoulder', 'farElbow', 3.2, 2.6],
-  farForearm: ['farElbow', 'farWrist', 2.6, 1.8],
-  farHand: ['farWrist', 'farFingers', 1.8, 1.3],
-  farThigh: ['farHip', 'farKnee', 4.9, 3.6],
-  farShin: ['farKnee', 'farAnkle', 3.6, 2.3],
-  farFoot: ['farAnkle', 'farToes', 2.8, 1.8],
+  upperArm: ['shoulder', 'elbow', ...UPPER_ARM],
+  forearm: ['elbow', 'wrist', ...FOREARM],
+  hand: ['wrist', 'fingers', ...HAND],
+  thigh: ['hip', 'knee', ...THIGH],
+  shin: ['knee', 'ankle', ...SHIN],
+  foot: ['ankle', 'toes', ...FOOT],
+  farUpperArm: ['farShoulder', 'farElbow', ...UPPER_ARM],
+  farForearm: ['farElbow', 'farWrist', ...FOREARM],
+  farHand: ['farWrist', 'farFingers', ...HAND],
+  farThigh: ['farHip', 'farKnee', ...THIGH],
+  farShin: ['farKnee', 'farAnkle', ...SHIN],
+  farFoot: ['farAnkle', 'farToes', ...FOOT],
 };
 
 /** How much broader than deep the trunk is, each side of the spine. */
