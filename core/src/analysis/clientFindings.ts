@@ -1,4 +1,4 @@
-import {uniqBy} from 'es-toolkit';
+import {memoize, uniqBy} from 'es-toolkit';
 import type {Day} from '../calendar';
 import {
   REGIONS,
@@ -36,7 +36,13 @@ const isUrgency = (state: string | null): boolean =>
 export function clientFindings(bundle: Bundle): ClientFindings {
   const standing: ReviewedFinding[] = [];
   const resolved: ResolvedFinding[] = [];
-  const nextLookAt = new Map<string, Assessment>();
+  const later: Assessment[] = [];
+  // Running the rules is the costly part of a long history, so only those that are asked about run.
+  const topicsOf = memoize(
+    (assessment: Assessment) =>
+      new Set(RULES_BY_TYPE[assessment.type].evaluate(subjectOf(bundle, assessment)).topics),
+  );
+  const topicsFoundLater = new Set<string>();
   const foundLater = new Set<string>();
   const referredLater = new Set<string>();
 
@@ -49,16 +55,20 @@ export function clientFindings(bundle: Bundle): ClientFindings {
         continue;
       }
       const identity = findingKey(finding);
-      const nextLook = nextLookAt.get(finding.topic);
       const awaitsClearance = isUrgency(finding.hold) && !referredLater.has(identity);
+      if (isUrgency(referralOf(finding))) referredLater.add(identity);
+      if (!awaitsClearance && foundLater.has(identity) && topicsFoundLater.has(finding.topic))
+        continue;
+      const nextLook = later.find(
+        other => other.type === assessment.type && topicsOf(other).has(finding.topic),
+      );
       if (!nextLook || awaitsClearance) standing.push(finding);
       else if (!foundLater.has(identity) && !finding.dismissed)
         resolved.push({...finding, resolvedOn: nextLook.date});
       foundLater.add(identity);
-      if (isUrgency(referralOf(finding))) referredLater.add(identity);
+      topicsFoundLater.add(finding.topic);
     }
-    const {topics} = RULES_BY_TYPE[assessment.type].evaluate(subjectOf(bundle, assessment));
-    for (const topic of topics) nextLookAt.set(topic, assessment);
+    later.unshift(assessment);
   }
 
   const sorted = worstFindingsFirst(standing);

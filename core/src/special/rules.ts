@@ -1,4 +1,4 @@
-import type {FindingDraft, RuleSet, Subject} from '../analysis/ruleSet';
+import type {FindingDraft, RuleSet} from '../analysis/ruleSet';
 import type {FieldProblems, RuleFinding, Severity, Side, SpecialTestResult} from '../records';
 import type {PutChange} from '../sync/change';
 import {countsToward, tallyClusters} from './clusters';
@@ -78,17 +78,14 @@ export type SpecialResultEdit = Partial<Pick<SpecialTestResult, 'result' | 'pain
 
 /** The write that changes part of one result and keeps the rest. */
 export function specialResultChange(
-  {assessment, body}: Subject,
+  assessmentId: string,
+  results: SpecialTestResult[],
   test: SpecialTest,
   side: Side,
   edit: SpecialResultEdit,
 ): PutChange {
   const key = specialResultKey(test.key, side);
-  const {
-    result = 'not_done',
-    pain,
-    refers,
-  } = body.specialTests.find(other => other.key === key) ?? {};
+  const {result = 'not_done', pain, refers} = results.find(other => other.key === key) ?? {};
   const value = {region: test.region, testName: test.key, side, result, pain, refers, ...edit};
-  return {op: 'put', kind: 'specialTests', assessmentId: assessment.id, key, value};
+  return {op: 'put', kind: 'specialTests', assessmentId, key, value};
 }

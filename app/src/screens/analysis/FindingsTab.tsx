@@ -13,6 +13,7 @@ import {EmptyState} from '../../components/States';
 import {useMe} from '../../hooks/me';
 import {useNavigate} from '../../navigation/useNavigate';
 import {ClientTab} from '../clients/components/ClientTab';
+import {AfterFirstFrame} from './components/AfterFirstFrame';
 import {FindingList} from './components/FindingList';
 import {FindingsMap} from './components/FindingsMap';
 import {Referrals} from './components/Referrals';
@@ -54,8 +55,10 @@ export function FindingsTab({bundle}: {bundle: Bundle}): ReactNode {
             addTo={latestOwn?.id}
             {...place}
           />
-          <FindingList title={t('lists.resolved')} findings={resolved} {...place} />
-          <FindingList title={t('lists.dismissed')} findings={dismissed} {...place} />
+          <AfterFirstFrame>
+            <FindingList title={t('lists.resolved')} findings={resolved} {...place} />
+            <FindingList title={t('lists.dismissed')} findings={dismissed} {...place} />
+          </AfterFirstFrame>
         </>
       )}
     </ClientTab>

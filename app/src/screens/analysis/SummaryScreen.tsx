@@ -25,6 +25,7 @@ import {FitnessResults} from '../fitness/components/FitnessResults';
 import {PostureResults} from '../posture/components/PostureResults';
 import {RomResults} from '../rom/components/RomResults';
 import {SpecialResults} from '../special/components/SpecialResults';
+import {AfterFirstFrame} from './components/AfterFirstFrame';
 import {FindingList} from './components/FindingList';
 import {FindingsMap} from './components/FindingsMap';
 import {ManageCard} from './components/ManageCard';
@@ -96,13 +97,15 @@ function Summary({bundle, assessment}: {bundle: Bundle; assessment: Assessment})
         addTo={mayEdit ? assessmentId : undefined}
         {...place}
       />
-      {status !== 'draft' && <SuggestionCard bundle={bundle} onOpen={openProgram} />}
-      <FindingList title={t('lists.dismissed')} findings={dismissed} {...place} />
-      <Results bundle={bundle} subject={subject} />
-      {mayEdit && <ManageCard subject={subject} />}
-      <Text variant="caption" colour="ink" className="py-1 text-center">
-        {t('common:screeningOnly')}
-      </Text>
+      <AfterFirstFrame>
+        {status !== 'draft' && <SuggestionCard bundle={bundle} onOpen={openProgram} />}
+        <FindingList title={t('lists.dismissed')} findings={dismissed} {...place} />
+        <Results bundle={bundle} subject={subject} />
+        {mayEdit && <ManageCard subject={subject} />}
+        <Text variant="caption" colour="ink" className="py-1 text-center">
+          {t('common:screeningOnly')}
+        </Text>
+      </AfterFirstFrame>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import {
   SPECIAL_TESTS,
   analyse,
   previousSpecialResults,
+  specialCodeOf,
   specialTestsDone,
   tallyClusters,
   type Bundle,
@@ -77,7 +78,15 @@ function Checklist({bundle, assessmentId}: {bundle: Bundle; assessmentId?: strin
         </View>
       </Card>
       {SPECIAL_TESTS.filter(test => test.region === region).map(test => (
-        <TestCard key={test.key} {...{test, draft, findings, previous}} />
+        <TestCard
+          key={test.key}
+          test={test}
+          results={draft.body.specialTests.filter(({testName}) => testName === test.key)}
+          findings={findings.filter(({code}) => code === specialCodeOf(test.key))}
+          previous={previous.filter(({testName}) => testName === test.key)}
+          assessmentId={assessment.id}
+          onSave={draft.save}
+        />
       ))}
       <ClustersCard
         tallies={tallyClusters(done).filter(({cluster}) => cluster.region === region)}

@@ -1,6 +1,6 @@
 import type {ReviewedFinding} from '@plumbline/core';
 import Plus from 'lucide-react-native/icons/plus';
-import type {ReactNode} from 'react';
+import {useDeferredValue, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -10,6 +10,8 @@ import {useNavigate} from '../../../navigation/useNavigate';
 import {FindingRow, type FindingPlace} from './FindingRow';
 
 const PAGE_SIZE = 10;
+/** As many as can be on screen when it opens. The rest follow a frame later. */
+const FIRST_ROWS = 4;
 
 interface Props extends FindingPlace {
   title: string;
@@ -23,6 +25,7 @@ interface Props extends FindingPlace {
 export function FindingList({title, findings, whenEmpty, addTo, ...place}: Props): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigate();
+  const drawn = useDeferredValue(Infinity, FIRST_ROWS);
   if (findings.length === 0 && !whenEmpty) return null;
   return (
     <Card
@@ -47,7 +50,7 @@ export function FindingList({title, findings, whenEmpty, addTo, ...place}: Props
         <Text colour="soft">{whenEmpty}</Text>
       ) : (
         <PagedRows
-          items={findings}
+          items={findings.slice(0, drawn)}
           pageSize={PAGE_SIZE}
           renderRow={finding => <FindingRow key={finding.id} finding={finding} {...place} />}
         />

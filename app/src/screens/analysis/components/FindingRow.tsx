@@ -38,9 +38,9 @@ export function FindingRow({
   const isCurrent = !resolvedOn && !dismissed;
   const change = isCurrent && changeOf(finding);
   const {key, tone} = standingOf(finding);
-  const isDraft = findOrRefuse(bundle.assessments, finding.assessmentId).status === 'draft';
+  const {type, status} = findOrRefuse(bundle.assessments, finding.assessmentId);
   const origin = isHistory
-    ? [format.day(finding.date), isDraft && t('assessments:status.draft')]
+    ? [format.day(finding.date), status === 'draft' && t('assessments:status.draft')]
     : [];
 
   return (
@@ -60,7 +60,9 @@ export function FindingRow({
           {change && <Text variant="caption" colour={change.colour}>{` · ${change.words}`}</Text>}
         </Text>
         {isCurrent && check ? (
-          <Text variant="caption">{t('finding.check', {what: check})}</Text>
+          <Text variant="caption">
+            {t(type === 'special' ? 'special:pointsTo' : 'finding.check', {what: check})}
+          </Text>
         ) : null}
         {note ? (
           <Text variant="caption" colour="ink">

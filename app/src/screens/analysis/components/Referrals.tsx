@@ -1,9 +1,9 @@
 import {
+  bodyOf,
   findOrRefuse,
   mayEditAssessment,
   specialResultChange,
   specialTestOfCode,
-  subjectOf,
   trainsClient,
   type Bundle,
   type Change,
@@ -43,7 +43,7 @@ function WayOut({bundle, finding}: {bundle: Bundle; finding: ReviewedFinding}): 
     test.question &&
     mayEditAssessment(profile, client, assessment)
   ) {
-    const subject = subjectOf(bundle, assessment);
+    const {specialTests} = bodyOf(bundle, assessmentId);
     // An answer is a changed result, which would otherwise turn a sent assessment back into a draft.
     const again: Change[] =
       assessment.status === 'draft' ? [] : [{op: 'analyse', assessmentId, measurements: []}];
@@ -52,7 +52,11 @@ function WayOut({bundle, finding}: {bundle: Bundle; finding: ReviewedFinding}): 
         question={test.question}
         answer={null}
         onAnswer={refers =>
-          save(client.id, specialResultChange(subject, test, finding.side, {refers}), ...again)
+          save(
+            client.id,
+            specialResultChange(assessmentId, specialTests, test, finding.side, {refers}),
+            ...again,
+          )
         }
       />
     );
