@@ -3,6 +3,7 @@ import {Refusal, toInstant, type Facility, type Role} from '@plumbline/core';
 import Fastify, {type FastifyError} from 'fastify';
 import {apiClient, signIn} from '../support/apiClient';
 import {accountRoutes} from './accounts';
+import {classRoutes} from './classes';
 import {lectureRoutes} from './lectures';
 import {mediaRoutes} from './media';
 import {createMemory} from './memory';
@@ -11,7 +12,7 @@ import {stalls} from './stalls';
 import {writeRoutes} from './writes';
 
 /** Each is `(api, memory) => void`, and gets a Fastify scope of its own. */
-const ROUTES = [accountRoutes, readRoutes, writeRoutes, mediaRoutes, lectureRoutes];
+const ROUTES = [accountRoutes, readRoutes, writeRoutes, mediaRoutes, lectureRoutes, classRoutes];
 
 /** The spec's routes with no database, on a loopback port. Every decision is core's. */
 export async function startMemoryServer() {
