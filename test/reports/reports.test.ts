@@ -16,6 +16,7 @@ import {paginate} from '../../app/src/reports/pdf/paginate';
 import {embedPhoto} from '../../app/src/reports/pdf/photo';
 import {wrapLines} from '../../app/src/reports/pdf/wrapLines';
 import {itemWords} from '../../app/src/screens/program/exerciseWords';
+import {CLIP, CLIP_VIEWS, squatScene, trueLandmarks} from '../../dev/samples/scenes';
 import {projectPath} from '../../dev/server/expo';
 import {picture} from '../media/files';
 import {newClient, printJob} from './printJob';
@@ -215,6 +216,29 @@ describe('the report', () => {
     expect(text).toContain('평가 보고서 김순자');
     expect(text).not.toContain('□');
     expect(text.match(/\+15°/g)).toHaveLength(ROM_TARGETS.length);
+  });
+
+  test("draws a clip's lowest point as lines, without fetching the clip", async () => {
+    const client = newClient();
+    const assessmentId = client.add('assessments', {
+      type: 'dynamic',
+      dynamicTest: 'squat',
+      side: 'both',
+    });
+    for (const view of CLIP_VIEWS) {
+      const id = client.add('media', {assessmentId, view, kind: 'video', ...CLIP});
+      client.fill(assessmentId, {
+        landmarks: {[id]: {points: trueLandmarks(squatScene(view)), frameMs: 1000}},
+      });
+    }
+    const readPhoto = vi.fn();
+    const {text} = await proofread(
+      'report-squat',
+      await reportOn(client, [assessmentId], {}, readPhoto),
+    );
+    expect(text).toContain('From the front, at the lowest point');
+    expect(text).toMatch(/Knee valgus .*, right [\d.]+° up to 10°/);
+    expect(readPhoto).not.toHaveBeenCalled();
   });
 
   test('shows marked-up photos without their location, and says which are missing', async () => {

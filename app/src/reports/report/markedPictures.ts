@@ -9,7 +9,7 @@ import type {Photo} from '../pdf/photo';
 import {oval, polyline, roundedRect} from '../pdf/shapes';
 import type {PictureOnPaper} from './resultsContent';
 
-const MOST_HEIGHT = 222;
+const MOST_HEIGHT = 200;
 const FEWEST_COLUMNS = 3;
 const RADIUS = 8;
 
