@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import {useState, type ReactNode} from 'react';
+import {useDeferredValue, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
 import {Button} from '../../components/Button';
@@ -16,9 +16,13 @@ import {InviteDialog, OpenInvitesCard} from './components/Invites';
 import {TrainerSummary} from './components/TrainerSummary';
 import {useAdminOnly} from './useAdminOnly';
 
+/** Enough to fill a phone. A large staff's other cards are drawn a moment later. */
+const FIRST_CARDS = 6;
+
 export function TrainersScreen({navigation}: ScreenProps<'Trainers'>): ReactNode {
   const {t} = useTranslation('admin');
   const [inviting, setInviting] = useState(false);
+  const drawn = useDeferredValue(Infinity, FIRST_CARDS);
   useAdminOnly();
   return (
     <Screen
@@ -36,7 +40,7 @@ export function TrainersScreen({navigation}: ScreenProps<'Trainers'>): ReactNode
       <ServerRead query={useStaff()}>
         {staff => (
           <Columns most={3}>
-            {staff.map(trainer => (
+            {staff.slice(0, drawn).map(trainer => (
               <Pressable
                 key={trainer.id}
                 role="button"

@@ -7,7 +7,7 @@ import Presentation from 'lucide-react-native/icons/presentation';
 import Settings from 'lucide-react-native/icons/settings';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import Users from 'lucide-react-native/icons/users';
-import type {ReactNode} from 'react';
+import type {ComponentProps, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
@@ -45,11 +45,22 @@ const GROUPS = [
   },
 ] as const;
 
+/** Tells the admin when someone has asked for their data to be deleted. */
+function TrainersRow(row: ComponentProps<typeof Row>): ReactNode {
+  const {t} = useTranslation('settings');
+  const count = useKnownStaff().filter(({deletionRequestedAt}) => deletionRequestedAt).length;
+  return (
+    <Row
+      {...row}
+      trailing={count > 0 ? <Chip tone="moderate" label={t('leaving', {count})} /> : null}
+    />
+  );
+}
+
 export function MoreScreen(): ReactNode {
   const {t} = useTranslation('settings');
   const navigation = useNavigate();
   const {profile} = useMe();
-  const leaving = useKnownStaff().filter(({deletionRequestedAt}) => deletionRequestedAt).length;
   return (
     <Screen root title={t('common:tabs.more')}>
       <Card>
@@ -63,19 +74,17 @@ export function MoreScreen(): ReactNode {
       {GROUPS.filter(({audience}) => belongsTo(profile, audience)).map(({links}) => (
         <Card key={links[0][0]}>
           <Rows>
-            {links.map(([route, icon]) => (
-              <Row
-                key={route}
-                icon={icon}
-                title={t(`more.${route}`)}
-                trailing={
-                  route === 'Trainers' && leaving > 0 ? (
-                    <Chip tone="moderate" label={t('leaving', {count: leaving})} />
-                  ) : null
-                }
-                onPress={() => navigation.navigate(route)}
-              />
-            ))}
+            {links.map(([route, icon]) => {
+              const Link = route === 'Trainers' ? TrainersRow : Row;
+              return (
+                <Link
+                  key={route}
+                  icon={icon}
+                  title={t(`more.${route}`)}
+                  onPress={() => navigation.navigate(route)}
+                />
+              );
+            })}
           </Rows>
         </Card>
       ))}
