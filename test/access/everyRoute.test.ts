@@ -10,6 +10,10 @@ const READERS = ['admin', 'owner'];
 
 /** Who gets through, for a request aimed at `owner`'s client. The first match holds, and an unlisted route admits nobody. */
 const ADMITTED: [RegExp, string[]][] = [
+  [/^GET \/classes$| \/classes\/:code/, SIGNED_IN],
+  [/^POST \/classes$/, ['admin', 'instructor', 'otherFacility']],
+  [/^GET \/classes\/:id\/submissions$/, ['instructor', 'student']],
+  [/ \/classes\/:id/, ['instructor']],
   [/^GET \/(health|reachable|openapi\.json)$|^POST \/auth\//, [...SIGNED_IN, 'noToken']],
   [/ \/me(\/|$)|^POST \/(facilities|invites\/redeem)$|^GET \/clients\/revisions$/, SIGNED_IN],
   [

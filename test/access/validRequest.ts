@@ -54,13 +54,15 @@ export function validRequest({ids, callers, newRecords, lecture, upload}, {name,
     'POST /clients/import': {body: CSV, query: {consent: 'true'}},
     'POST /media': {body: upload},
     'GET /stats': {query: {from: '2027-01-01', to: '2027-01-31'}},
+    'PATCH /classes/:id': {body: {subjects: ['Subject A']}},
+    'POST /classes/:code/submissions': {body: {key: 'knee.flexion.R', value: 120}},
     'POST /lectures': {body: lecture},
     'PATCH /lectures/:id': {body: {title: 'Renamed'}},
   }[name];
 
   const isCollection = url === `/${resource}` && resource in newRecords;
   return {
-    params: {id, key, code: ids[resource]},
+    params: {id, key, code: resource === 'classes' ? ids.classCode : ids.invites},
     query: isCollection && method === 'GET' ? {clientId} : {},
     body: {POST: isCollection ? {clientId, ...newRecords[resource]} : {}, PATCH: {}, PUT: value}[
       method

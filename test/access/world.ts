@@ -85,6 +85,9 @@ export async function buildWorld() {
   };
   ids.lectures = await admin.add('/lectures', lecture);
   ids.invites = (await admin.post('/invites', {role: 'trainer'})).code;
+  const lesson = await callers.instructor.post('/classes');
+  await callers.student.post(`/classes/${lesson.code}/join`);
+  Object.assign(ids, {classes: lesson.id, classCode: lesson.code});
   ids.media = ids['media-items'];
   ids.trainers = callers.owner.id;
 

@@ -36,7 +36,6 @@ const ANY_ACCOUNT = {...classroomScreens, ...settingsScreens, ...syncScreens};
 /** The screens that each kind of user can reach, and the one they start on. */
 const STAGES = {
   signedOut: {first: 'SignIn', screens: authScreens},
-  newcomer: {first: 'Welcome', screens: {...ANY_ACCOUNT, ...welcomeScreens}},
   student: {first: 'StudentHome', screens: {...ANY_ACCOUNT, ...welcomeScreens}},
   staff: {
     first: 'Main',
@@ -65,8 +64,7 @@ const STAGES = {
 
 function stageOf(me: Me | null): keyof typeof STAGES {
   if (!me) return 'signedOut';
-  if (belongsTo(me.profile, 'staff')) return 'staff';
-  return me.profile.hasJoinedClass ? 'student' : 'newcomer';
+  return belongsTo(me.profile, 'staff') ? 'staff' : 'student';
 }
 
 export function RootStack(): ReactNode {
@@ -81,7 +79,8 @@ export function RootStack(): ReactNode {
       documentTitle={{enabled: false}}>
       <Stack.Navigator
         initialRouteName={first}
-        screenOptions={{headerShown: false}}
+        // Swiping back starts at the edge only: from anywhere, it would take a slider's drag.
+        screenOptions={{headerShown: false, fullScreenGestureEnabled: false}}
         screenLayout={({route, children}) => (
           <CrashBoundary report={reportCrash} canGoBack={route.name !== first}>
             {children}

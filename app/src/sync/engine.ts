@@ -1,4 +1,4 @@
-import {MAX_PINNED_CLIENTS, type Change, type Me} from '@plumbline/core';
+import {MAX_PINNED_CLIENTS, type Change, type ClassSubmission, type Me} from '@plumbline/core';
 import {uniq} from 'es-toolkit';
 import {ApiFailure, isNetworkFailure} from '../api/failure';
 import type {Http} from '../api/http';
@@ -45,7 +45,7 @@ export interface SyncEngine extends Pick<Replica, 'charts' | 'peekBundle' | 'loa
   subscribe: (listener: (event: SyncEvent) => void) => () => void;
   /** All or nothing. Resolves once stored on the phone; rejects with a `Refusal` or a `StorageFailure`. */
   save: (clientId: string, ...changes: Change[]) => Promise<void>;
-  submitToClass: (code: string, className: string, body: object) => Promise<void>;
+  submitToClass: (code: string, className: string, values: ClassSubmission[]) => Promise<void>;
   /** Pushes and pulls now. Never rejects: the outcome is in `status`. */
   sync: () => Promise<void>;
   retry: (entry: OutboxEntry) => Promise<void>;
@@ -226,7 +226,12 @@ export async function openSyncEngine(
       return () => void listeners.delete(listener);
     },
     save: (clientId, ...changes) => enqueue(clientId, changes),
-    submitToClass: (code, className, body) => enqueue(code, [{op: 'submit', body}], className),
+    submitToClass: (code, className, values) =>
+      enqueue(
+        code,
+        values.map(body => ({op: 'submit', body})),
+        className,
+      ),
     retry: async entry => {
       await replica.restate(withDependants(entry, replica.outbox()), {
         state: 'waiting',

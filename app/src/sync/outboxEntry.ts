@@ -1,9 +1,15 @@
-import {assessmentIdOf, targetOf, type Change, type ErrorBody} from '@plumbline/core';
+import {
+  assessmentIdOf,
+  targetOf,
+  type Change,
+  type ClassSubmission,
+  type ErrorBody,
+} from '@plumbline/core';
 
 /** A value for a class. Its lane is the class's code. */
-export interface ClassSubmission {
+interface SubmitToClass {
   op: 'submit';
-  body: object;
+  body: ClassSubmission;
 }
 
 export interface OutboxEntry {
@@ -14,7 +20,7 @@ export interface OutboxEntry {
   lane: string;
   /** The client's or class's name, kept so that the entry stays readable if they are taken away. */
   laneName: string;
-  change: Change | ClassSubmission;
+  change: Change | SubmitToClass;
   editedAt: number;
   /** The server time of the copy that was edited. */
   seenAt: number;

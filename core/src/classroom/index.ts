@@ -1,1 +1,3 @@
-export {}; // SEAM
+export * from './agreement';
+export * from './comparisons';
+export * from './records';

@@ -82,6 +82,13 @@ export const measurementSchema = z.object({
 });
 export type Measurement = z.infer<typeof measurementSchema>;
 
+export function ungradedMeasurement(
+  key: string,
+  value: z.input<typeof measuredValueSchema>,
+): Measurement {
+  return {key, ...measuredValueSchema.parse(value), normLow: null, normHigh: null, grade: null};
+}
+
 export const specialTestValueSchema = z.strictObject({
   region: regionSchema,
   testName: keySchema,

@@ -2,7 +2,15 @@ import {isEqual, pick} from 'es-toolkit';
 import {z} from 'zod';
 import {RULES_BY_TYPE} from '../analysis/analyse';
 import {subjectOf} from '../analysis/ruleSet';
-import {Refusal, bodyOf, keySchema, parseInput, type Bundle, type FieldProblems} from '../records';
+import {
+  Refusal,
+  bodyOf,
+  keySchema,
+  parseInput,
+  ungradedMeasurement,
+  type Bundle,
+  type FieldProblems,
+} from '../records';
 import type {PutChange} from './change';
 import {findOrRefuse, withItem, withStatus} from './lists';
 import {VALUE_KINDS} from './resources';
@@ -10,7 +18,6 @@ import {VALUE_KINDS} from './resources';
 type KeyedValue = Record<string, unknown> & {key: string};
 
 const keyedSchema = z.object({key: keySchema});
-const UNGRADED = {normLow: null, normHigh: null, grade: null};
 
 function problemsWith(
   bundle: Bundle,
@@ -36,7 +43,8 @@ export function putValue(bundle: Bundle, change: PutChange): Bundle {
   if (change.value) {
     const given = parseInput<Record<string, unknown>>(VALUE_KINDS[kind].value, change.value);
     if (current && isEqual(pick(current, Object.keys(given)), given)) return bundle;
-    const value = {key, ...given, ...(kind === 'measurements' ? UNGRADED : {})};
+    const value =
+      change.kind === 'measurements' ? ungradedMeasurement(key, change.value) : {key, ...given};
     const problems = problemsWith(bundle, change, value);
     if (Object.keys(problems).length > 0) throw new Refusal('invalid', problems);
     values = withItem(values, value, 'key');

@@ -5,7 +5,7 @@ import {followTimeZones} from '../facilities/followTimeZones';
 import {sweepMedia} from '../media/sweep';
 import {sweepDeletedClients} from '../records/purgeClients';
 import type {Services} from '../services';
-import {sweepReceipts} from '../sync/commitWrite';
+import {sweepReceipts} from '../sync/receipts';
 
 const SWEEP_INTERVAL_MS = 60 * 60_000;
 const STEPS = [

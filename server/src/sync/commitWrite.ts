@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import {
-  DAY_MS,
   NO_MARKS,
   Refusal,
   WRITE_HEADERS,
@@ -21,9 +20,9 @@ import {readBundle, type BodyChoice} from '../records/readBundles';
 import {insertBundles, updateBundle} from '../records/storeBundles';
 import type {Services} from '../services';
 import {lockClients} from './lockClients';
-import {receipts, recordMarks} from './tables';
+import {claimReceipt} from './receipts';
+import {recordMarks} from './tables';
 
-const RECEIPT_MS = 90 * DAY_MS;
 const ACTIVITY_GRAIN_MS = 60_000;
 
 export interface WriteRequest {
@@ -72,16 +71,13 @@ async function applyOnce(
 ): Promise<MediaItem[]> {
   const writeId = headers[WRITE_HEADERS.writeId] ?? randomUUID();
   const {timeZone} = caller.facility;
-  // A copy of this write that is still running makes this insert wait. A refusal rolls the receipt back.
-  const receipt = await tx
-    .insert(receipts)
-    .values({
-      profileId: caller.id,
-      writeId,
-      expiresAt: decidesExistence(change) ? null : toInstant(clock.now() + RECEIPT_MS),
-    })
-    .onConflictDoNothing();
-  if (!receipt.rowCount) return [];
+  const claim = {
+    profileId: caller.id,
+    writeId,
+    now: clock.now(),
+    permanent: decidesExistence(change),
+  };
+  if (!(await claimReceipt(tx, claim))) return [];
 
   const before = (await lockClients(tx, [clientId]))
     ? await readBundle(tx, clientId, bodiesNeededBy(change))
@@ -136,8 +132,4 @@ export async function commitWrite(services: Services, request: WriteRequest): Pr
       .filter(({uploaded}) => uploaded)
       .map(({storagePath}) => services.media.remove(storagePath)),
   ]);
-}
-
-export async function sweepReceipts({db, clock}: Services): Promise<void> {
-  await db.delete(receipts).where(lt(receipts.expiresAt, toInstant(clock.now())));
 }

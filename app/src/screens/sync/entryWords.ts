@@ -1,17 +1,8 @@
-import {
-  FITNESS_TESTS,
-  formatMoney,
-  measuredValueSchema,
-  type AssessmentType,
-  type Me,
-  type ProgramItem,
-  type PutChange,
-} from '@plumbline/core';
+import {formatMoney, type Me, type ProgramItem, type PutChange} from '@plumbline/core';
 import type {OutboxEntry} from '../../sync/outboxEntry';
 import type {Voice} from '../analysis/areaWording';
-import {wordingFor} from '../analysis/wording';
+import {keyedValueWords} from '../analysis/keyedValueWords';
 import {itemWords} from '../program/exerciseWords';
-import {sidedName} from '../special/wording';
 
 /** Where the words for a field's fixed choices are. */
 const CHOICES: Record<string, string> = {
@@ -68,32 +59,18 @@ function fieldLines(
   });
 }
 
-// A refused write's assessment may have left the phone, so the key has to tell its kind.
-function typeMeasuring(key: string): AssessmentType {
-  if (key in FITNESS_TESTS) return 'fitness_general';
-  return key.startsWith('dynamic.') ? 'dynamic' : 'rom';
+function measuredLine(measured: Parameters<typeof keyedValueWords>[0], voice: Voice): string {
+  const {name, value} = keyedValueWords(measured, voice);
+  return `${name}: ${value}`;
 }
 
 function valueLines(change: PutChange, me: Me, voice: Voice): string[] {
-  const {key} = change;
   if (!change.value) return [voice.t('sync:removed')];
-  if (change.kind !== 'measurements') {
-    const heading =
-      change.kind === 'specialTests'
-        ? [voice.t(`special:tests.${change.value.testName}.name`)]
-        : [];
-    return [...heading, ...fieldLines(change.value, me, voice)];
-  }
-  const measurement = {
-    key,
-    ...measuredValueSchema.parse(change.value),
-    normLow: null,
-    normHigh: null,
-    grade: null,
-  };
-  const {name, value} = wordingFor(voice).measurement(typeMeasuring(key), measurement);
-  const side = (['L', 'R'] as const).find(letter => key.endsWith(`.${letter}`)) ?? 'none';
-  return [`${sidedName(name, side, voice.t)}: ${value}`];
+  if (change.kind === 'measurements')
+    return [measuredLine({key: change.key, ...change.value}, voice)];
+  const heading =
+    change.kind === 'specialTests' ? [voice.t(`special:tests.${change.value.testName}.name`)] : [];
+  return [...heading, ...fieldLines(change.value, me, voice)];
 }
 
 /** What a queued write does, and what the user entered for it. */
@@ -105,6 +82,8 @@ export function entryWords(
   const {t} = voice;
   if (change.op === 'put')
     return {action: t(`sync:values.${change.kind}`), lines: valueLines(change, me, voice)};
+  if (change.op === 'submit')
+    return {action: t('sync:actions.submit'), lines: [measuredLine(change.body, voice)]};
   const record = 'resource' in change ? t(`sync:records.${change.resource}`) : undefined;
   return {
     action: t(`sync:actions.${change.op}`, {record}),
