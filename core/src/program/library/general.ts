@@ -20,7 +20,7 @@ const ARMS_AND_CHEST = ['shoulder', 'elbow', 'wrist', 'thoracic'] as const;
 const STRIDE: Pose = {
   hip: [0, 47.5],
   leg: [22, 16, 112],
-  farLeg: [-14, -32, 52],
+  farLeg: [-14, -42, 52],
   arrows: [[22, 84, 90]],
 };
 

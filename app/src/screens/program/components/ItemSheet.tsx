@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
 import {Sheet} from '../../../components/Sheet';
+import {sheetQuestion} from '../../../components/SheetQuestion';
 import {useMe} from '../../../hooks/me';
 import {useForm} from '../../../hooks/useForm';
 import {useVoice} from '../../../hooks/useVoice';
@@ -32,12 +32,23 @@ export function ItemSheet({
     onSubmit: edited => Promise.resolve(editAndClose(replacing(item, edited))),
   });
 
+  if (stage === 'leaving') {
+    const question = sheetQuestion({
+      title: t('leave.title'),
+      message: t('leave.message'),
+      cancelLabel: t('leave.stay'),
+      action: {label: t('discard'), onPress: onClose},
+      onCancel: () => setStage('form'),
+    });
+    return <Sheet {...question} />;
+  }
+
   return (
     <Sheet
       title={name}
       onClose={form.isDirty ? () => setStage('leaving') : onClose}
       dock={
-        stage !== 'menu' && <Button className="flex-1" label={t('done')} onPress={form.submit} />
+        stage === 'form' && <Button className="flex-1" label={t('done')} onPress={form.submit} />
       }>
       {stage === 'menu' ? (
         <ItemActions
@@ -48,15 +59,6 @@ export function ItemSheet({
         />
       ) : (
         <DoseFields form={form} exerciseId={item.exerciseId} />
-      )}
-      {stage === 'leaving' && (
-        <Dialog
-          title={t('leave.title')}
-          message={t('leave.message')}
-          cancelLabel={t('leave.stay')}
-          onClose={() => setStage('form')}
-          action={{label: t('discard'), variant: 'danger', onPress: onClose}}
-        />
       )}
     </Sheet>
   );
