@@ -86,8 +86,8 @@ test('a week runs from Monday to Sunday, also over a new year', () => {
 test('the attendance rate leaves out cancelled and open bookings', () => {
   const tally = (...marks: string[]) =>
     attendanceTally(marks.map(attendance => ({attendance}) as Booking));
-  expect(tally('attended', 'attended', 'attended', 'no_show', 'cancelled', 'booked').rate).toBe(
-    0.75,
+  expect(tally('attended', 'attended', 'attended', 'no_show', 'cancelled', 'booked').percent).toBe(
+    75,
   );
-  expect(tally('booked', 'cancelled').rate).toBeNull();
+  expect(tally('booked', 'cancelled').percent).toBeNull();
 });

@@ -8,6 +8,7 @@ import {
   type Day,
   type Instant,
 } from '../calendar';
+import {turnoutPercent} from '../oversight/stats';
 import type {Attendance, Booking} from '../records';
 
 export const MAX_REPEAT_WEEKS = 52;
@@ -64,8 +65,8 @@ export function startAfterMove(
 }
 
 export interface AttendanceTally extends Record<Attendance, number> {
-  /** The share attended of the sessions that were used; null until there is one. */
-  rate: number | null;
+  /** Null until a session has been used. */
+  percent: number | null;
 }
 
 export function attendanceTally(bookings: Booking[]): AttendanceTally {
@@ -75,6 +76,6 @@ export function attendanceTally(bookings: Booking[]): AttendanceTally {
     no_show = 0,
     cancelled = 0,
   } = countBy(bookings, ({attendance}) => attendance);
-  const used = attended + no_show;
-  return {booked, attended, no_show, cancelled, rate: used > 0 ? attended / used : null};
+  const counts = {booked, attended, no_show, cancelled};
+  return {...counts, percent: turnoutPercent(counts)};
 }

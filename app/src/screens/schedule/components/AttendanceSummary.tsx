@@ -12,13 +12,13 @@ const COUNTED = ['attended', 'no_show', 'cancelled'] as const;
 
 export function AttendanceSummary({bookings}: {bookings: Booking[]}): ReactNode {
   const {t} = useTranslation('schedule');
-  const {rate, ...counts} = attendanceTally(bookings);
-  if (rate === null) return null;
+  const {percent, ...counts} = attendanceTally(bookings);
+  if (percent === null) return null;
   return (
     <Card
       title={t('tab.rate')}
-      action={<Text variant="figure">{t('tab.percent', {percent: Math.round(rate * 100)})}</Text>}>
-      <ProgressBar share={rate} label={t('tab.rate')} />
+      action={<Text variant="figure">{t('tab.percent', {percent: Math.round(percent)})}</Text>}>
+      <ProgressBar share={percent / 100} label={t('tab.rate')} />
       <View className="flex-row flex-wrap gap-1.5">
         {COUNTED.filter(mark => counts[mark] > 0).map(mark => (
           <Chip
