@@ -29,6 +29,7 @@ CREATE TABLE "rate_limits" (
 CREATE TABLE "refresh_tokens" (
 	"hash" text PRIMARY KEY NOT NULL,
 	"session_id" uuid NOT NULL,
+	"used" boolean DEFAULT false NOT NULL,
 	"retired_at" timestamp with time zone
 );
 --> statement-breakpoint
