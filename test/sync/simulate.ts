@@ -1,7 +1,7 @@
 import {DAY_MS, mayChange} from '@plumbline/core';
 import {sweepDeletedClients} from '@plumbline/server/records/purgeClients';
 import {newColleague} from '../support/apiClient';
-import {chanceFrom} from '../support/chance';
+import {chanceFrom} from '../../dev/demo/chance';
 import {enginePhone} from '../support/enginePhone';
 import {startTestServer} from '../support/testServer';
 import {badNetwork} from './badNetwork';
@@ -121,7 +121,7 @@ async function runOnce(server, clock, seed: number) {
     clock.advance(1000);
     await steps[name](phone);
     await network.quiet();
-    // A refresh that arrives late looks like a stolen token, and ends that phone's sign-in.
+    // A refresh that arrives after its successor's looks like a stolen token, and ends the sign-in.
     for (const ended of phones.filter(({signedOutBy}) => signedOutBy)) await restart(ended);
     if (violations.length > 0) throw violations[0];
   }

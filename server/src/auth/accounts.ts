@@ -48,7 +48,16 @@ export async function signIn(
   const [account] = await db.select().from(accounts).where(eq(accounts.email, email));
   if (!(await passwordMatches(account?.passwordHash, password, auth)) || !account)
     throw new Refusal('wrong_credentials');
-  return startSession(services, db, await activeProfileId(db, account.id));
+  return db.transaction(async tx => {
+    // Held and checked again, or a sign-in under way would outlive the reset meant to end it.
+    const [unchanged] = await tx
+      .select({id: accounts.id})
+      .from(accounts)
+      .where(and(eq(accounts.id, account.id), eq(accounts.passwordHash, account.passwordHash)))
+      .for('share');
+    if (!unchanged) throw new Refusal('wrong_credentials');
+    return startSession(services, tx, await activeProfileId(tx, account.id));
+  });
 }
 
 // Salted with the server's secret: eight characters could be searched out of a stolen backup.

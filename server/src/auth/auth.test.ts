@@ -65,6 +65,22 @@ describe('signing in', () => {
     );
   });
 
+  test('refuses a password that is replaced while it is being checked', async () => {
+    const {email} = await server.signUp();
+    const change = await server.services.db.$client.connect();
+    await change.query('begin');
+    await change.query("update accounts set password_hash = 'new' where email = $1", [email]);
+    let answer;
+    const signingIn = call('POST', '/auth/session', {email, password: PASSWORD}).then(
+      given => (answer = given),
+    );
+    const lockWaits = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    while (!answer && (await server.query(lockWaits)).length === 0);
+    await change.query('commit');
+    change.release();
+    expect((await signingIn).status).toBe(401);
+  });
+
   test('limits guesses made in parallel, but never right passwords', async () => {
     const {email} = await server.signUp();
     for (let count = 0; count < 12; count++)
@@ -97,6 +113,14 @@ describe('tokens', () => {
     expect((await refresh(original)).status).toBe(401);
     expect((await refresh(newest)).status).toBe(401);
     expect(await statusOfMe(newest)).toBe(401);
+  });
+
+  test('a refresh that arrives after its own repeat leaves the pair in use good', async () => {
+    const original = (await server.signUp()).tokens();
+    const received = (await refresh(original)).body;
+    const unheard = (await refresh(original)).body;
+    expect((await refresh(received)).status).toBe(200);
+    expect((await refresh(unheard)).status).toBe(401);
   });
 
   test('signing out ends that sign-in and no other', async () => {

@@ -93,16 +93,20 @@ export async function refreshSession(services: Services, refreshToken: string): 
       await tx.delete(sessions).where(eq(sessions.id, session.id));
       return null;
     }
-    await tx
-      .update(refreshTokens)
-      .set({retiredAt: toInstant(now)})
-      .where(
-        and(
-          eq(refreshTokens.sessionId, session.id),
-          ne(refreshTokens.hash, hash),
-          isNull(refreshTokens.retiredAt),
-        ),
-      );
+    // Only the first time: a late repeat would retire the successor that the phone now holds.
+    if (!token.used) {
+      await tx.update(refreshTokens).set({used: true}).where(eq(refreshTokens.hash, hash));
+      await tx
+        .update(refreshTokens)
+        .set({retiredAt: toInstant(now)})
+        .where(
+          and(
+            eq(refreshTokens.sessionId, session.id),
+            ne(refreshTokens.hash, hash),
+            isNull(refreshTokens.retiredAt),
+          ),
+        );
+    }
     await tx
       .update(sessions)
       .set({expiresAt: toInstant(now + IDLE_SESSION_MS)})

@@ -50,6 +50,7 @@ export const refreshTokens = pgTable(
     sessionId: uuid()
       .notNull()
       .references(() => sessions.id, {onDelete: 'cascade'}),
+    used: boolean().notNull().default(false),
     retiredAt: instant(),
   },
   table => [index('refresh_tokens_session').on(table.sessionId)],
