@@ -211,3 +211,26 @@ test('a create that arrives again long after the purge revives nothing', async (
   await create();
   expect((await trainer.get('/clients/revisions')).clients).toEqual([]);
 });
+
+test("a record cannot take another's id, whose deletion mark it would share", async () => {
+  const trainer = await newColleague(admin);
+  const clientId = await trainer.addClient();
+  const assessmentId = await trainer.add('/assessments', {clientId, type: 'rom'});
+  for (const id of [clientId, assessmentId]) {
+    const booking = {id, clientId, start: '2027-01-07T09:00:00Z', durationMin: 50};
+    expect.soft((await admin.call('POST', '/bookings', booking)).status).toBe(409);
+    await admin.call('DELETE', `/bookings/${id}`);
+  }
+  await trainer.patch(`/assessments/${assessmentId}`, {date: '2020-01-01'});
+  await trainer.delete(`/clients/${clientId}`);
+  expect((await trainer.bundle(clientId)).client.deletedAt).not.toBeNull();
+});
+
+test("a used key tells nothing of another facility's records", async () => {
+  const clientId = await admin.addClient();
+  const assessmentId = await admin.add('/assessments', {clientId, type: 'rom'});
+  const stranger = await server.newAdmin();
+  const key = {'idempotency-key': randomUUID()};
+  await stranger.post('/clients', VALID, key);
+  expect((await stranger.call('PATCH', `/assessments/${assessmentId}`, {}, key)).status).toBe(404);
+});

@@ -11,13 +11,14 @@ import {
   type MediaItem,
   type WriteHeaders,
 } from '@plumbline/core';
-import {and, eq, isNull, lt, or} from 'drizzle-orm';
+import {and, eq, isNull, lt, ne, or} from 'drizzle-orm';
 import {differenceBy, isEqual} from 'es-toolkit';
 import type {StaffCaller} from '../auth/guard';
 import {profiles} from '../auth/tables';
 import type {Transaction} from '../db/database';
 import {readBundle, type BodyChoice} from '../records/readBundles';
 import {insertBundles, updateBundle} from '../records/storeBundles';
+import {clients} from '../records/tables';
 import type {Services} from '../services';
 import {lockClients} from './lockClients';
 import {claimReceipt} from './receipts';
@@ -77,7 +78,12 @@ async function applyOnce(
     now: clock.now(),
     permanent: decidesExistence(change),
   };
-  if (!(await claimReceipt(tx, claim))) return [];
+  if (!(await claimReceipt(tx, claim))) {
+    // A repeat passes even after a hand-over or a purge, but never for another facility's client.
+    const isForeign = and(eq(clients.id, clientId), ne(clients.facilityId, caller.facilityId));
+    if (await tx.$count(clients, isForeign)) throw new Refusal('not_found');
+    return [];
+  }
 
   const before = (await lockClients(tx, [clientId]))
     ? await readBundle(tx, clientId, bodiesNeededBy(change))
