@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {STORE_FORMAT, openDeviceStore} from '@plumbline/app/src/sync/deviceStore';
 import {StorageFailure, openJsonStore} from '@plumbline/app/src/sync/jsonStore';
 import {DAY_MS, Refusal} from '@plumbline/core';
@@ -220,6 +221,44 @@ test("a first sync brings today's clients first, and resumes where it was cut of
   expect(batches[0][0]).toBe(bookedId);
   expect(batches.map(batch => batch.length)).toEqual([25, 5, 5]);
   expect(phone.engine.charts()).toHaveLength(30);
+});
+
+test('a first sync that is cut off before any client does not pass for an empty list', async () => {
+  const trainer = await server.newAdmin();
+  await trainer.addClient();
+  const {engine} = await enginePhone(trainer, {
+    transport: config =>
+      config.url === '/clients/bundles' ? unreachable() : nodeTransport(config),
+  });
+  await engine.sync();
+  expect([engine.charts(), engine.status().hasIndex]).toEqual([[], false]);
+});
+
+test('a sync ends on a network so slow that each retry comes due during the next request', async () => {
+  const {clientId, phone, network} = await syncedPhone();
+  network.fault = async () => {
+    await nextTurn();
+    if (network.requests.length < 50) network.timers.splice(0).forEach(({task}) => task());
+    return unreachable();
+  };
+  await phone.engine.save(clientId, edit(clientId, {name: 'Slow'}));
+  await phone.engine.sync();
+  expect(network.requests.length).toBeLessThan(6);
+  await phone.stop();
+});
+
+test('a sync asked for while a pull is failing pulls again at once', async () => {
+  const {trainer, clientId, phone, network, shown} = await syncedPhone();
+  await trainer.patch(`/clients/${clientId}`, {name: 'Renamed'});
+  let onReconnecting;
+  network.fault = () => {
+    network.fault = undefined;
+    onReconnecting = phone.engine.sync();
+    return unreachable();
+  };
+  await phone.engine.sync();
+  await onReconnecting;
+  expect([(await shown()).name, phone.engine.status().online]).toEqual(['Renamed', true]);
 });
 
 test('an edit never flickers back while it is sent and fetched', async () => {

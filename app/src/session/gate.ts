@@ -81,6 +81,8 @@ export function createGate(device: Device, apiUrl: string, {dispatch}: AppStore)
 
     enter: tokens =>
       inTurn(async () => {
+        // The answer to a slow form that the user left, and has since got in another way.
+        if (session) return;
         const {profile} = await fetchMe(anonymous, {authorization: `Bearer ${tokens.accessToken}`});
         const entering = {userId: profile.id, ...tokens};
         await remember(entering);

@@ -1,6 +1,7 @@
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {QueryClient} from '@tanstack/react-query';
 import {persistQueryClient} from '@tanstack/react-query-persist-client';
+import {coalesced} from '../lib/coalesced';
 import {STORE_FORMAT} from '../sync/deviceStore';
 import type {SyncEngine} from '../sync/engine';
 import type {JsonStore} from '../sync/jsonStore';
@@ -27,9 +28,10 @@ async function readAgainAfterWrite(queryClient: QueryClient): Promise<void> {
 }
 
 function mirror(engine: SyncEngine, queryClient: QueryClient): () => void {
+  const readAgain = coalesced(() => readAgainAfterWrite(queryClient));
   return engine.subscribe(event => {
     if (event.type === 'status') queryClient.setQueryData(deviceKeys.status, engine.status());
-    if (event.type === 'acknowledged') void readAgainAfterWrite(queryClient);
+    if (event.type === 'acknowledged') void readAgain();
     if (event.type !== 'records') return;
     queryClient.setQueryData(deviceKeys.charts, engine.charts());
     // An unloaded bundle is undefined, which react-query takes as "no change".

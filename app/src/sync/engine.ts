@@ -3,6 +3,7 @@ import {uniq} from 'es-toolkit';
 import {ApiFailure, isNetworkFailure} from '../api/failure';
 import type {Http} from '../api/http';
 import {fetchMe} from '../api/sync/syncApi';
+import {coalesced} from '../lib/coalesced';
 import {backoffMs} from './backoff';
 import type {DeviceStore} from './deviceStore';
 import {withDependants, type OutboxEntry} from './outboxEntry';
@@ -70,9 +71,8 @@ export async function openSyncEngine(
     progress: null,
     trouble: null,
   };
-  let [wantsRound, wantsPull, foreground, stopped] = [false, false, true, false];
+  let [wantsPull, foreground, stopped] = [false, true, false];
   let failedRounds = 0;
-  let running: Promise<void> | null = null;
   let cancelNextPull = (): void => undefined;
 
   function report(change: Partial<typeof condition>): void {
@@ -131,7 +131,7 @@ export async function openSyncEngine(
     deviceId: store.deviceId,
     onDue: () => void run(false),
     onOutcome: outcome => {
-      if (outcome.type === 'refused' || outcome.entry.change.op === 'analyse') wantsPull = true;
+      if (outcome.type === 'refused' || outcome.entry.change.op === 'analyse') void run(true);
       else if (outcome.type === 'acknowledged') pullIn(PULL_AFTER_SAVE_MS);
       emit(outcome);
       report({});
@@ -165,6 +165,7 @@ export async function openSyncEngine(
   }
 
   async function round(): Promise<void> {
+    if (stopped) return;
     try {
       await pusher.push();
       if (!wantsPull) return;
@@ -174,27 +175,18 @@ export async function openSyncEngine(
       report({progress: null, trouble: null});
       pullIn(PULL_INTERVAL_MS);
     } catch (error) {
-      wantsPull = false;
       const blame = error instanceof ApiFailure ? 'server' : 'device';
       report({progress: null, trouble: isNetworkFailure(error) ? null : blame});
       pullIn(backoffMs(++failedRounds, runtime.random));
     }
   }
 
-  async function runRounds(): Promise<void> {
-    do {
-      wantsRound = false;
-      await round();
-    } while ((wantsRound || wantsPull) && !stopped);
-    running = null;
-  }
+  const nextRound = coalesced(round);
 
-  /** One round at a time; a call during a round asks for one more. */
+  /** Waits for its own round only: on a dead network, retries can follow one another for ever. */
   function run(pull: boolean): Promise<void> {
-    if (stopped) return Promise.resolve();
-    wantsRound = true;
     wantsPull ||= pull;
-    return (running ??= runRounds());
+    return nextRound();
   }
 
   function sync(): Promise<void> {
@@ -255,7 +247,7 @@ export async function openSyncEngine(
     stop: async () => {
       stopped = true;
       cancelNextPull();
-      await running;
+      await nextRound();
       pusher.endBackoff();
       await replica.idle();
     },

@@ -30,7 +30,7 @@ export interface PullerParts {
 
 export interface Puller {
   pull: () => Promise<void>;
-  /** False until a first index has arrived, while "no clients" may only mean "not fetched yet". */
+  /** False until a first index is applied, while "no clients" may only mean "not fetched yet". */
   hasIndex: () => boolean;
 }
 
@@ -77,7 +77,7 @@ export async function openPuller({
     );
     let done = 0;
     onProgress({done, total: stale.length});
-    await setDigest(PARTLY_APPLIED);
+    if (digest !== undefined) await setDigest(PARTLY_APPLIED);
     await replica.absorb({
       removed: [...replica.serverCopies.values()].filter(({client}) => !listed.has(client.id)),
       current: replica.lanes().filter(lane => !stale.some(({id}) => id === lane)),
