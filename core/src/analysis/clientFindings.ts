@@ -8,6 +8,7 @@ import {
   type Area,
   type Assessment,
   type Bundle,
+  type RuleFinding,
 } from '../records';
 import {specialTestsDone} from '../special/history';
 import {referralOf} from '../special/rules';
@@ -29,6 +30,12 @@ export interface ClientFindings {
 const isUrgency = (state: string | null): boolean =>
   state === 'before_exercise' || state === 'same_day';
 
+/** A finding on both sides is the same fault as one on either. */
+function keysBySide({code, side}: RuleFinding): string[] {
+  const sides = side === 'both' ? (['L', 'R'] as const) : [side];
+  return sides.map(each => findingKey({code, side: each}));
+}
+
 /**
  * Where a client stands across all their assessments, drafts included. A newer look at the same
  * topic supersedes a finding, except a referral, which stays until it is cleared or made again.
@@ -38,9 +45,8 @@ export function clientFindings(bundle: Bundle): ClientFindings {
   const resolved: ResolvedFinding[] = [];
   const later: Assessment[] = [];
   // Running the rules is the costly part of a long history, so only those that are asked about run.
-  const topicsOf = memoize(
-    (assessment: Assessment) =>
-      new Set(RULES_BY_TYPE[assessment.type].evaluate(subjectOf(bundle, assessment)).topics),
+  const evaluated = memoize((assessment: Assessment) =>
+    RULES_BY_TYPE[assessment.type].evaluate(subjectOf(bundle, assessment)),
   );
   const topicsFoundLater = new Set<string>();
   const foundLater = new Set<string>();
@@ -57,15 +63,19 @@ export function clientFindings(bundle: Bundle): ClientFindings {
       const identity = findingKey(finding);
       const awaitsClearance = isUrgency(finding.hold) && !referredLater.has(identity);
       if (isUrgency(referralOf(finding))) referredLater.add(identity);
-      if (!awaitsClearance && foundLater.has(identity) && topicsFoundLater.has(finding.topic))
-        continue;
+      if (!awaitsClearance && topicsFoundLater.has(finding.topic)) continue;
       const nextLook = later.find(
-        other => other.type === assessment.type && topicsOf(other).has(finding.topic),
+        other => other.type === assessment.type && evaluated(other).topics.includes(finding.topic),
       );
+      const keys = keysBySide(finding);
       if (!nextLook || awaitsClearance) standing.push(finding);
-      else if (!foundLater.has(identity) && !finding.dismissed)
+      else if (
+        !finding.dismissed &&
+        !keys.some(key => foundLater.has(key)) &&
+        !evaluated(nextLook).ungraded?.includes(finding.topic)
+      )
         resolved.push({...finding, resolvedOn: nextLook.date});
-      foundLater.add(identity);
+      for (const key of keys) foundLater.add(key);
       topicsFoundLater.add(finding.topic);
     }
     later.unshift(assessment);

@@ -35,6 +35,58 @@ describe('current and resolved findings', () => {
     expect(clientFindings(file.bundle)).toMatchObject({current: [{date: DECEMBER}], resolved: []});
   });
 
+  test('a fault that has only changed sides is not resolved', () => {
+    const file = caseFile();
+    file.assess('rom', {'shoulder.flexion.L': 175, [FLEXION]: 150}, OCTOBER);
+    file.assess('rom', {'shoulder.flexion.L': 150, [FLEXION]: 175}, NOVEMBER);
+    expect(clientFindings(file.bundle)).toMatchObject({current: [{side: 'L'}], resolved: []});
+  });
+
+  test('a knee cave on both sides is not resolved by measuring valgus on one', () => {
+    const file = caseFile();
+    file.apply({
+      op: 'put',
+      kind: 'measurements',
+      assessmentId: file.add('assessments', {type: 'dynamic', date: OCTOBER}),
+      key: 'dynamic.knee_cave',
+      value: {value: 1, unit: 'count'},
+    });
+    const assessmentId = file.add('assessments', {type: 'dynamic', date: NOVEMBER});
+    const clip = {
+      assessmentId,
+      kind: 'video',
+      view: 'front',
+      width: 1000,
+      height: 1000,
+      durationMs: 5000,
+    };
+    const points = [
+      {name: 'hip.R', x: 0.4, y: 0.4},
+      {name: 'knee.R', x: 0.45, y: 0.6},
+      {name: 'ankle.R', x: 0.4, y: 0.8},
+    ];
+    const key = file.add('media', clip);
+    file.apply({op: 'put', kind: 'landmarks', assessmentId, key, value: {points}});
+    expect(clientFindings(file.bundle)).toMatchObject({
+      current: [{code: 'dynamic.knee_valgus', side: 'R', severity: 'moderate'}],
+      resolved: [],
+    });
+  });
+
+  test('a score with no norm supersedes a finding without resolving it', () => {
+    const file = caseFile();
+    const turnsSeventy = {birthDate: '1956-11-01'};
+    file.apply({op: 'patch', resource: 'clients', id: file.bundle.client.id, fields: turnsSeventy});
+    const pushUps = (value, date) => {
+      const assessmentId = file.add('assessments', {type: 'fitness_general', date});
+      const measurements = [{key: 'push_ups', value, unit: 'count'}];
+      file.apply({op: 'analyse', assessmentId, measurements});
+      return clientFindings(file.bundle);
+    };
+    expect(pushUps(1, OCTOBER).current).toMatchObject([{code: 'fitness.push_ups'}]);
+    expect(pushUps(0, DECEMBER)).toMatchObject({current: [], resolved: []});
+  });
+
   test("go by the assessment's own date, not by when it was typed in", () => {
     const file = caseFile();
     file.assess('rom', {[FLEXION]: 170}, NOVEMBER);

@@ -29,6 +29,8 @@ export interface Evaluation {
   measurements: Measurement[];
   /** Every topic that was examined, whether or not it gave a finding. */
   topics: string[];
+  /** Those of the topics that no norm could judge, so that finding nothing there resolves nothing. */
+  ungraded?: string[];
 }
 
 /** The rules of one kind of assessment. */

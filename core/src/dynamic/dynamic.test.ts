@@ -10,7 +10,7 @@ import {
 } from '../posture/testing/pictures';
 import {clipFrameAt, clipFrameTime, isDynamicClipTooLong} from './frames';
 import {dynamicLandmarks, readDynamic} from './readings';
-import {dynamicRules} from './rules';
+import {DYNAMIC_CHECKS, dynamicRules, watchedDynamicChecks} from './rules';
 
 /** From the front, with the knee `degrees` towards the midline and the whole leg slanted. */
 function frontClip(leg, degrees, size = {width: 900, height: 1200}, slant = 0) {
@@ -117,10 +117,20 @@ describe('the checklist', () => {
 
   it('is resolved by a later filming of the same test and leg, and by nothing else', () => {
     const [{topic}] = evaluate([], onLeft, ticked('pelvic_drop')).findings;
-    expect(evaluate([sideClip(10)], onLeft).topics).toContain(topic);
-    expect(evaluate([sideClip(10)], {...onLeft, side: 'R'}).topics).not.toContain(topic);
-    expect(evaluate([sideClip(10)]).topics).not.toContain(topic);
+    const clips = [frontClip('L', 0)];
+    expect(evaluate(clips, onLeft).topics).toContain(topic);
+    expect(evaluate(clips, {...onLeft, side: 'R'}).topics).not.toContain(topic);
+    expect(evaluate(clips).topics).not.toContain(topic);
+    expect(evaluate([sideClip(10)], onLeft).topics).not.toContain(topic);
     expect(evaluate([], onLeft).topics).toEqual([]);
+  });
+
+  it('counts as watched only what the clips can show, or everything when done by eye', () => {
+    const fromSide = [sideClip(10)];
+    expect(watchedDynamicChecks(fromSide, [])).toEqual(['heel_rise']);
+    expect(watchedDynamicChecks(fromSide, ticked('knee_cave'))).toEqual(['heel_rise', 'knee_cave']);
+    expect(watchedDynamicChecks([frontClip('L', 0)], [])).toEqual(DYNAMIC_CHECKS);
+    expect(watchedDynamicChecks([], ticked('heel_rise'))).toEqual(DYNAMIC_CHECKS);
   });
 
   it('takes only a count of 0 or 1 under its own keys', () => {

@@ -4,7 +4,9 @@ import {
   derivedProblems,
   landmarkProblems,
   markedMediaOf,
+  type MarkedPicture,
 } from '../posture/picture';
+import {isSideView} from '../posture/views';
 import {
   dynamicTestSchema,
   type Assessment,
@@ -52,6 +54,22 @@ export function seenDynamicChecks(measurements: Measurement[]): DynamicCheck[] {
   return DYNAMIC_CHECKS.filter(check =>
     measurements.some(({key, value}) => key === dynamicCheckKey(check) && value === 1),
   );
+}
+
+/**
+ * The faults that were looked for, so that a switch left off means "not seen". A clip from the side
+ * shows only the heel. With no clip, any switch that is on says that the trainer watched by eye.
+ */
+export function watchedDynamicChecks(
+  clips: MarkedPicture[],
+  measurements: Measurement[],
+): DynamicCheck[] {
+  const answered = measurements.flatMap(({key}) => dynamicCheckOf(key) ?? []);
+  const isInView = (check: DynamicCheck): boolean =>
+    clips.length === 0
+      ? answered.length > 0
+      : check === 'heel_rise' || clips.some(({view}) => !isSideView(view));
+  return DYNAMIC_CHECKS.filter(check => answered.includes(check) || isInView(check));
 }
 
 export interface DynamicTrial {
@@ -122,8 +140,6 @@ function evaluate(subject: Subject): Evaluation {
   const seen = seenDynamicChecks(checks).map(check => checkFinding(trial, check));
   const isAmong = (findings: FindingDraft[], {code}: FindingDraft): boolean =>
     findings.some(other => other.code === code);
-  // Once the movement has been watched, a switch left off means that the fault was not seen.
-  const wasWatched = clips.length > 0 || checks.length > 0;
 
   return {
     findings: [
@@ -143,7 +159,7 @@ function evaluate(subject: Subject): Evaluation {
     ],
     topics: [
       ...readings.keys(),
-      ...(wasWatched ? DYNAMIC_CHECKS.map(check => keyOf(trial, check, 'none')) : []),
+      ...watchedDynamicChecks(clips, checks).map(check => keyOf(trial, check, 'none')),
     ],
   };
 }

@@ -77,6 +77,7 @@ export const fitnessRules: RuleSet = {
       findings: results.flatMap(findingsOf),
       measurements: results.map(({measurement}) => measurement),
       topics: results.map(({test}) => codeOf(test)),
+      ungraded: results.filter(({grade}) => !grade).map(({test}) => codeOf(test)),
     };
   },
 };
