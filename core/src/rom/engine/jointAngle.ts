@@ -17,17 +17,21 @@ const VERTICAL_TURN = {
   ofSpine: {leastDeg: 2, axisWithinDeg: 70},
   other: {leastDeg: 15, axisWithinDeg: 20},
 };
+/** An axis nearer upright than level is not that of any guided position, and tilt misses much of the turn. */
+const SWIVEL = {leastDeg: 15, axisWithinDeg: 45};
 
 export interface JointReading {
   degrees: number;
-  /** The angle is right only if the movement kept to what gravity can see, so the trainer is asked. */
-  doubt?: 'may_pass_half_turn' | 'tilt_only';
+  /** The sensors cannot tell whether this is the joint's angle, so the trainer is asked. */
+  doubt?: 'may_pass_half_turn' | 'tilt_only' | 'swivelled';
   /** The angle may not be saved. */
   obstacle?: 'uncalibrated' | 'lost_track';
 }
 
-function isAboutVertical({tiltDeg, arcDeg}: PhoneAngles, turnsSpine: boolean): boolean {
-  const {leastDeg, axisWithinDeg} = VERTICAL_TURN[turnsSpine ? 'ofSpine' : 'other'];
+function isAboutVertical(
+  {tiltDeg, arcDeg}: PhoneAngles,
+  {leastDeg, axisWithinDeg}: typeof SWIVEL,
+): boolean {
   const sine = (degrees: number): number => Math.sin(degrees / DEGREES_PER_RADIAN);
   return arcDeg >= leastDeg && sine(tiltDeg / 2) < sine(arcDeg / 2) * sine(axisWithinDeg);
 }
@@ -43,10 +47,14 @@ export function jointReading(movement: RomMovement, angles: PhoneAngles): JointR
   if (tiltDeg >= NEAR_HALF_TURN_DEG) return {degrees: tiltDeg, doubt: 'may_pass_half_turn'};
 
   const turnsSpine = movement.key.endsWith('.rotation');
-  if (isAboutVertical(angles, turnsSpine)) {
+  const isSound = calibrated && followed && sinceZeroMs <= LONGEST_VERTICAL_TURN_MS;
+  const swivelled = !turnsSpine && isSound && isAboutVertical(angles, SWIVEL);
+  const reading = (degrees: number): JointReading =>
+    swivelled ? {degrees, doubt: 'swivelled'} : {degrees};
+
+  if (isAboutVertical(angles, VERTICAL_TURN[turnsSpine ? 'ofSpine' : 'other'])) {
     if (!calibrated) return {degrees: tiltDeg, obstacle: 'uncalibrated'};
-    const isSound = followed && sinceZeroMs <= LONGEST_VERTICAL_TURN_MS;
-    return isSound ? {degrees: arcDeg} : {degrees: tiltDeg, obstacle: 'lost_track'};
+    return isSound ? reading(arcDeg) : {degrees: tiltDeg, obstacle: 'lost_track'};
   }
-  return turnsSpine && !followed ? {degrees: tiltDeg, doubt: 'tilt_only'} : {degrees: tiltDeg};
+  return turnsSpine && !followed ? {degrees: tiltDeg, doubt: 'tilt_only'} : reading(tiltDeg);
 }

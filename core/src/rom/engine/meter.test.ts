@@ -286,3 +286,27 @@ describe('hands-free', () => {
     expect(phone.move(15, 400).move(-15, 400).hold(1600).reading().degrees).toBeCloseTo(0, 0);
   });
 });
+
+describe('a limb that leaves its upright plane', () => {
+  const offLevel = degrees => [
+    Math.cos((degrees * Math.PI) / 180),
+    0,
+    Math.sin((degrees * Math.PI) / 180),
+  ];
+
+  test.each([
+    [40, undefined],
+    [50, 'swivelled'],
+    [68, 'swivelled'],
+    [90, 'swivelled'],
+  ])('about an axis %d° off level raises the doubt %s', (slope, doubt) => {
+    const arm = trainer({movement: 'shoulder.horizontal_adduction', axis: offLevel(slope)});
+    expect(arm.measure(130).reading().doubt).toBe(doubt);
+  });
+
+  test('only by the drift of a stale bias is never saved unasked', () => {
+    const foot = trainer({movement: 'ankle.dorsiflexion', bias: [0, 0, 0.05], kept: [0, 0, 0]});
+    foot.hold(900).tap('zero').move(10).hold(12_000).tap('capture');
+    expect(foot.reading().doubt).toBe('swivelled');
+  });
+});
