@@ -68,11 +68,13 @@ test.each([
   );
 });
 
-test('nerve signs, instability and fractures rule out stretching, and tightness does not', () => {
+test('nerve signs, instability, fractures and a pinched hip rule out stretching, and tightness does not', () => {
   const forbids = (key: string) => forbidsStretching(`special.${key}`);
   expect(
-    ['lumbar.slump', 'ankle.talar_tilt', 'ankle.heel_bump', 'pelvis.thomas'].map(forbids),
-  ).toEqual([true, true, true, false]);
+    ['lumbar.slump', 'ankle.talar_tilt', 'ankle.heel_bump', 'pelvis.fadir', 'pelvis.thomas'].map(
+      forbids,
+    ),
+  ).toEqual([true, true, true, true, false]);
 });
 
 test("a retest is shown each test's last result from before it", () => {

@@ -12,7 +12,7 @@ export interface SpecialTest {
   /** Names the question whose Yes makes a positive a referral. */
   question?: string;
   /** What a positive points to, where that rules out stretching. `damage` is a fracture or a tear. */
-  sign?: 'nerve' | 'instability' | 'damage';
+  sign?: 'nerve' | 'instability' | 'damage' | 'hip_impingement';
   /** Names a warning that is shown whatever the result. */
   caution?: string;
 }
@@ -95,7 +95,7 @@ export const SPECIAL_TESTS: readonly SpecialTest[] = [
   row('pelvis', 'sacroiliac_compression', {sided: false, question: 'sacroiliac'}),
   row('pelvis', 'sacral_thrust', {sided: false, question: 'sacroiliac'}),
   row('pelvis', 'faber', {question: 'hipJoint'}),
-  row('pelvis', 'fadir', {question: 'groin'}),
+  row('pelvis', 'fadir', {question: 'groin', sign: 'hip_impingement'}),
   row('pelvis', 'thomas'),
   row('pelvis', 'trendelenburg', {question: 'painfulLimp'}),
   row('pelvis', 'ober'),
@@ -144,7 +144,7 @@ export function specialResultKey(testKey: string, side: Side): string {
   return side === 'none' ? testKey : `${testKey}.${side}`;
 }
 
-/** Stretching aggravates an irritated nerve, a loose joint, and broken or torn tissue. */
+/** Stretching aggravates an irritated nerve, a loose joint, a pinched hip, and broken or torn tissue. */
 export function forbidsStretching(code: string): boolean {
   return BY_CODE.get(code)?.sign !== undefined;
 }
