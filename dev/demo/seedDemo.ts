@@ -12,6 +12,7 @@ import {addClasses} from './chapters/classes';
 import {addFitness} from './chapters/fitness';
 import {addHistory} from './chapters/history';
 import {addLectures} from './chapters/lectures';
+import {addPaperCharts} from './chapters/paperCharts';
 import {addPosture} from './chapters/posture';
 import {addPractice} from './chapters/practice';
 import {addPrograms} from './chapters/programs';
@@ -31,6 +32,7 @@ const CHAPTERS: ((demo: Demo) => Promise<void> | void)[] = [
   addPosture,
   addPrograms,
   addPractice,
+  addPaperCharts,
   addHistory,
   addLectures,
   addClasses,
@@ -61,16 +63,14 @@ export async function seedDemo(services: Services): Promise<void> {
       const [id, authId] = [randomUUID(), randomUUID()];
       await tx.insert(accounts).values({id: authId, email, passwordHash});
       const isStudent = role === 'student';
-      await tx
-        .insert(profiles)
-        .values({
-          id,
-          authId,
-          role,
-          displayName,
-          facilityId: isStudent ? null : facility.id,
-          hasJoinedClass: isStudent,
-        });
+      await tx.insert(profiles).values({
+        id,
+        authId,
+        role,
+        displayName,
+        facilityId: isStudent ? null : facility.id,
+        hasJoinedClass: isStudent,
+      });
       return id;
     };
     const people = {

@@ -43,14 +43,12 @@ export const tour = test.extend<
   t: async ({locale}, use) => {
     const lng = locale.slice(0, 2);
     await use(
-      await i18next
-        .createInstance()
-        .init({
-          lng,
-          defaultNS: 'common',
-          resources: {[lng]: stringsOf(lng)},
-          interpolation: {escapeValue: false},
-        }),
+      await i18next.createInstance().init({
+        lng,
+        defaultNS: 'common',
+        resources: {[lng]: stringsOf(lng)},
+        interpolation: {escapeValue: false},
+      }),
     );
   },
 
@@ -88,7 +86,9 @@ export const tour = test.extend<
       );
       expect
         .soft(
-          serious.map(({id, nodes}) => `${id}: ${nodes[0].html.slice(0, 300)}`),
+          serious.map(
+            ({id, nodes}) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html.slice(0, 200)}`,
+          ),
           `axe on ${name}`,
         )
         .toEqual([]);

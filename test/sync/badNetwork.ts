@@ -1,6 +1,6 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {AxiosAdapter, InternalAxiosRequestConfig} from 'axios';
-import {chanceFrom} from '../support/chance';
+import {chanceFrom} from '../../dev/demo/chance';
 
 const FATES = {
   delivered: 28,

@@ -1,5 +1,5 @@
 import {toInstant, type Bundle, type Change} from '@plumbline/core';
-import type {Chance} from '../support/chance';
+import type {Chance} from '../../dev/demo/chance';
 
 interface Situation {
   bundle: Bundle;

@@ -10,7 +10,7 @@ export interface Question {
   destructive?: boolean;
 }
 
-/** iOS shows one modal at a time from the root, so inside an open `Sheet` render a `Dialog` instead. */
+/** iOS shows one modal at a time from the root, so inside an open `Sheet` use `sheetQuestion`. */
 const [ConfirmContext, useConfirm] =
   requiredContext<(question: Question) => Promise<boolean>>('confirm host');
 export {useConfirm};

@@ -1,8 +1,7 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, View} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {ThemeColours} from '../themes/Theme';
+import {ThemedModal} from './ThemedModal';
 
 export interface OverlayProps extends PropsWithChildren {
   title: string;
@@ -18,29 +17,19 @@ export function Overlay({
 }: OverlayProps & {className: string}): ReactNode {
   const {top} = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}>
-      <GestureHandlerRootView style={{flex: 1}}>
-        <ThemeColours>
-          <View className="absolute inset-0 bg-scrim" />
-          <KeyboardAvoidingView behavior="padding" style={{flex: 1, paddingTop: top + 16}}>
-            <View className={`flex-1 items-center ${className}`}>
-              <View
-                aria-hidden
-                onStartShouldSetResponder={() => true}
-                onResponderRelease={onClose}
-                className="absolute inset-0"
-              />
-              {children}
-            </View>
-          </KeyboardAvoidingView>
-        </ThemeColours>
-      </GestureHandlerRootView>
-    </Modal>
+    <ThemedModal title={title} onClose={onClose}>
+      <View className="absolute inset-0 bg-scrim" />
+      <KeyboardAvoidingView behavior="padding" style={{flex: 1, paddingTop: top + 16}}>
+        <View className={`flex-1 items-center ${className}`}>
+          <View
+            aria-hidden
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+            className="absolute inset-0"
+          />
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </ThemedModal>
   );
 }

@@ -62,6 +62,7 @@ export function ProgressBar({share, label}: Props): ReactNode {
   const percent = Math.round(clamp(share, 0, 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuenow={percent}

@@ -39,7 +39,7 @@ export function Select<T extends string>({
   );
   const picker = (
     <Picker<T>
-      aria-label={labelled.label}
+      accessibilityLabel={labelled.label}
       prompt={labelled.label}
       selectedValue={value ?? undefined}
       onValueChange={picked => onChange(picked)}

@@ -2,13 +2,15 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, Pressable, View} from 'react-native';
+import {AccessibilityInfo, Pressable, View, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig, type ToastConfigParams} from 'react-native-toast-message';
 import {describeFailure} from '../lib/describeFailure';
 import type {PressHandler} from './Button';
 import {Icon} from './Icon';
 import {Text} from './Text';
+
+const HEADER_BUTTON_ROOM = 62;
 
 function show(type: 'success' | 'error', text: string, undo?: PressHandler): void {
   Toast.show({
@@ -40,18 +42,20 @@ function ToastCard({
   isVisible,
 }: ToastConfigParams<{undo?: PressHandler}>): ReactNode {
   const {t} = useTranslation();
+  const width = Math.min(useWindowDimensions().width, 640) - 2 * HEADER_BUTTON_ROOM;
   const {undo} = props;
   const failed = type === 'error';
   if (!isVisible) return null;
   return (
     <View
       role={failed ? 'alert' : 'status'}
-      className="mx-16 min-h-[46px] max-w-[480px] flex-row items-center gap-2.5 rounded-[23px] bg-ink px-3.5">
+      className="min-h-[46px] flex-row items-center gap-2.5 rounded-[23px] bg-ink px-3.5"
+      style={{width}}>
       <Icon
         shape={failed ? CircleAlert : CircleCheck}
         colour={failed ? 'severeFill' : 'goodFill'}
       />
-      <Text variant="label" colour="card" className="shrink py-1.5">
+      <Text variant="label" colour="card" className="flex-1 py-1.5">
         {text1}
       </Text>
       {undo && (

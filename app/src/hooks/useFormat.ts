@@ -3,7 +3,7 @@ import {format} from 'date-fns/format';
 import {enUS} from 'date-fns/locale/en-US';
 import {ko} from 'date-fns/locale/ko';
 import {parseISO} from 'date-fns/parseISO';
-import {memoize} from 'es-toolkit';
+import {memoize, round} from 'es-toolkit';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getTimeZone} from 'react-native-localize';
@@ -33,7 +33,8 @@ const numberFormat = memoize(
 
 function signed(plus: string): Format['number'] {
   return (value, maxDecimals = 1) => {
-    const size = numberFormat(maxDecimals).format(Math.abs(value));
+    // Rounded here, because platforms differ on which way a half goes.
+    const size = numberFormat(maxDecimals).format(round(Math.abs(value), maxDecimals));
     return size === '0' ? size : (value < 0 ? '−' : plus) + size;
   };
 }

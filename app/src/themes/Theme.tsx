@@ -1,6 +1,6 @@
 import {kebabCase, mapKeys} from 'es-toolkit';
-import {vars} from 'nativewind';
-import {useMemo, type PropsWithChildren, type ReactNode} from 'react';
+import {colorScheme, vars} from 'nativewind';
+import {useEffect, useMemo, type PropsWithChildren, type ReactNode} from 'react';
 import {StatusBar, View, useColorScheme} from 'react-native';
 import {usePreference} from '../hooks/preferences';
 import {requiredContext} from '../lib/requiredContext';
@@ -29,6 +29,8 @@ export function Themed({children}: PropsWithChildren): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const theme = useMemo(() => themeOf(accent, scheme), [accent, scheme]);
+  // The platform's own pickers and sheets follow the choice too.
+  useEffect(() => colorScheme.set(appearance), [appearance]);
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />

@@ -36,9 +36,11 @@ export function ClockFace({plan, run}: {plan: TestPlan; run: TestRun}): ReactNod
   return (
     <View className="gap-2">
       <View className="items-center">
-        <Text variant="action" colour="accent" aria-live="polite">
-          {headline()}
-        </Text>
+        <View aria-live="polite">
+          <Text variant="action" colour="accent">
+            {headline()}
+          </Text>
+        </View>
         <Text role="timer" variant="hero" style={{fontVariant: ['tabular-nums']}}>
           {digits()}
         </Text>

@@ -29,7 +29,7 @@ export function ScoreField({
   const border = focused ? 'border-accent' : 'border-well';
   return (
     <View
-      className={`min-w-[120px] flex-row items-center rounded-control border-[1.5px] bg-well pr-2.5 ${refused ? 'border-severe' : border}`}>
+      className={`min-w-[120px] flex-row items-center justify-end rounded-control border-[1.5px] bg-well pr-2.5 ${refused ? 'border-severe' : border}`}>
       <TextInput
         ref={ref}
         aria-label={label}
@@ -53,7 +53,7 @@ export function ScoreField({
         placeholderTextColor={colours.soft}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={1.1}
-        className="min-h-[44px] w-[66px] grow py-0 pl-1 pr-1.5 text-right font-rubik-semibold text-[20px] text-ink outline-none placeholder:text-soft placeholder-shown:text-soft"
+        className="min-h-[44px] w-[66px] py-0 pl-1 pr-1.5 text-right font-rubik-semibold text-[20px] text-ink outline-none placeholder:text-soft web:placeholder-shown:text-soft"
       />
       <Text variant="caption">{unit}</Text>
     </View>

@@ -31,7 +31,7 @@ export function StepSlider({label, value, least, most, down, up, onChange}: Prop
         onPress={() => onChange(value - 1)}
       />
       <Slider
-        aria-label={label}
+        accessibilityLabel={label}
         aria-valuemin={least}
         aria-valuemax={most}
         aria-valuenow={value}

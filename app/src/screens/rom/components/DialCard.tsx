@@ -47,9 +47,11 @@ function Reference({
 function Step({text}: {text: string}): ReactNode {
   return (
     <View className="min-h-[36px] justify-center">
-      <Text variant="label" aria-live="polite" className="text-center">
-        {text}
-      </Text>
+      <View aria-live="polite">
+        <Text variant="label" className="text-center">
+          {text}
+        </Text>
+      </View>
     </View>
   );
 }

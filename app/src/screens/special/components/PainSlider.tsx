@@ -46,7 +46,7 @@ export function PainSlider({test, stored, onSave}: Props): ReactNode {
         onPress={() => save(pain - 1)}
       />
       <Slider
-        aria-label={t('pain.of', {test})}
+        accessibilityLabel={t('pain.of', {test})}
         aria-valuemin={0}
         aria-valuemax={MAX_PAIN}
         aria-valuenow={pain}

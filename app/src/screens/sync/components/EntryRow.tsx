@@ -1,8 +1,8 @@
 import {useState, type ReactNode} from 'react';
 import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
 import {Row} from '../../../components/Row';
 import {Sheet} from '../../../components/Sheet';
+import {sheetQuestion} from '../../../components/SheetQuestion';
 import {Notice} from '../../../components/States';
 import {Text} from '../../../components/Text';
 import {showFailure} from '../../../components/toast';
@@ -38,49 +38,52 @@ export function EntryRow({entry, stuck}: {entry: OutboxEntry; stuck: boolean}): 
         }
         onPress={() => setShowing('details')}
       />
-      {showing && (
+      {showing === 'question' ? (
         <Sheet
-          title={action}
-          onClose={close}
-          dock={
-            problem && (
-              <>
-                <Button
-                  className="flex-1"
-                  variant="danger"
-                  label={t('common:discard')}
-                  onPress={() => setShowing('question')}
-                />
-                {canRetry && (
+          {...sheetQuestion({
+            title: t('sync:discard.title'),
+            message: t('sync:discard.message'),
+            cancelLabel: t('common:cancel'),
+            onCancel: () => setShowing('details'),
+            action: {
+              label: t('common:discard'),
+              onPress: () => engine.discard(entry).catch(showFailure),
+            },
+          })}
+        />
+      ) : (
+        showing && (
+          <Sheet
+            title={action}
+            onClose={close}
+            dock={
+              problem && (
+                <>
                   <Button
                     className="flex-1"
-                    label={t('common:retry')}
-                    onPress={() => engine.retry(entry).then(close, showFailure)}
+                    variant="danger"
+                    label={t('common:discard')}
+                    onPress={() => setShowing('question')}
                   />
-                )}
-              </>
-            )
-          }>
-          <Text variant="caption">{`${laneName} · ${format.day(format.dayOf(editedAt))} ${format.time(editedAt)}`}</Text>
-          <Notice tone="severe" text={problem} />
-          {lines.map((line, index) => (
-            <Text key={index} selectable>
-              {line}
-            </Text>
-          ))}
-          {showing === 'question' && (
-            <Dialog
-              title={t('sync:discard.title')}
-              message={t('sync:discard.message')}
-              onClose={() => setShowing('details')}
-              action={{
-                label: t('common:discard'),
-                variant: 'danger',
-                onPress: () => engine.discard(entry).catch(showFailure),
-              }}
-            />
-          )}
-        </Sheet>
+                  {canRetry && (
+                    <Button
+                      className="flex-1"
+                      label={t('common:retry')}
+                      onPress={() => engine.retry(entry).then(close, showFailure)}
+                    />
+                  )}
+                </>
+              )
+            }>
+            <Text variant="caption">{`${laneName} · ${format.day(format.dayOf(editedAt))} ${format.time(editedAt)}`}</Text>
+            <Notice tone="severe" text={problem} />
+            {lines.map((line, index) => (
+              <Text key={index} selectable>
+                {line}
+              </Text>
+            ))}
+          </Sheet>
+        )
       )}
     </>
   );
