@@ -3,7 +3,7 @@ import {MAX_PROGRAM_ITEMS, findingKey, type Finding, type ProgramItem} from '../
 import type {ReviewedFinding} from '../analysis/reviewedFindings';
 import {programItemFor} from './items';
 import {exerciseFamily, libraryExercise} from './library';
-import {precautionAgainst, precautionsFor, type Precaution} from './precautions';
+import {precautionAgainst, precautionsFor, type ExerciseLoad, type Precaution} from './precautions';
 
 /** One way in which the suggestion differs from a saved program, for the trainer to accept or not. */
 export interface ProgramOffer {
@@ -38,7 +38,9 @@ export function programOffers(
 
   function offerAbout(item: ProgramItem): ProgramOffer[] {
     const exercise = libraryExercise(item.exerciseId);
-    const precaution = exercise && precautionAgainst(exercise, precautions);
+    // An item does not say which region a facility's own exercise is for.
+    const load: ExerciseLoad = exercise ?? {category: item.category, targetRegion: 'general'};
+    const precaution = precautionAgainst(load, precautions);
     if (precaution) return [offer(precaution, item)];
     const suggested = versionIn(suggestion, item);
     if (exercise && suggested) {

@@ -1,10 +1,10 @@
 import type {ReviewedFinding} from '../analysis/reviewedFindings';
-import type {Area, Category} from '../records';
+import {areaSchema, type Area, type Category} from '../records';
 import {forbidsStretching, specialTestOfCode} from '../special/tests';
 
 /** What a client's current findings rule out. */
 export interface Precautions {
-  /** Waiting for clearance, or for the answer to a test's question. */
+  /** Waiting for clearance or for a test's answer. It has `general` only when it has every area. */
   held: Set<Area>;
   noStretching: Set<Area>;
 }
@@ -34,9 +34,21 @@ function regionsNotToStretch(finding: ReviewedFinding): Area[] {
   return forbidsStretching(code) || figures.pastStraight ? [region] : [];
 }
 
+const SPINE: Area[] = ['neck', 'thoracic', 'lumbar'];
+
+/** With a possible fracture, cord sign or unstable segment in the spine, no exercise is safe. */
+export function holdsEveryArea({hold, region}: ReviewedFinding): boolean {
+  return hold === 'same_day' && SPINE.includes(region);
+}
+
+function areasHeldBy(finding: ReviewedFinding): Area[] {
+  if (holdsEveryArea(finding)) return areaSchema.options;
+  return finding.hold ? [finding.region] : [];
+}
+
 export function precautionsFor(current: readonly ReviewedFinding[]): Precautions {
   return {
-    held: new Set(current.filter(({hold}) => hold).map(({region}) => region)),
+    held: new Set(current.flatMap(areasHeldBy)),
     noStretching: new Set(current.flatMap(regionsNotToStretch)),
   };
 }

@@ -7,11 +7,14 @@ import {
   MAX_SUGGESTED_EXERCISES,
   ROM_TARGETS,
   SPECIAL_TESTS,
+  areaSchema,
   currentSuggestion,
   exerciseFamily,
   forbidsStretching,
   libraryExercise,
+  precautionsFor,
   programItemSchema,
+  programOffers,
   reviewChange,
   sidesOfSpecialTest,
   specialResultKey,
@@ -108,6 +111,45 @@ test('a referral holds back its region, and whatever else would load it, until i
   expect(visit.suggested()).toEqual(
     expect.arrayContaining(['thigh_squeeze R', 'kneeling_lat_stretch R']),
   );
+});
+
+test.each([
+  'neck.babinski_sign.L',
+  'neck.sharp_purser',
+  'thoracic.closed_fist_percussion',
+  'thoracic.supine_sign',
+  'thoracic.rib_compression.R',
+])('%s, a same-day referral in the spine, holds every exercise until it is cleared', key => {
+  const visit = clientAged().measure({'wrist.flexion.R': 30, 'ankle.plantarflexion.L': 20});
+  const saved = [...visit.suggestion(), {...visit.suggestion()[0], exerciseId: 'our-own'}];
+  visit.examine([key]);
+  expect(precautionsFor(visit.findings()).held).toEqual(new Set(areaSchema.options));
+  expect(visit.suggested()).toEqual([]);
+  expect(programOffers(saved, [], visit.findings())).toMatchObject(
+    saved.map(item => ({kind: 'held', item})),
+  );
+  clearReferrals(visit);
+  expect(visit.suggested()).toEqual(expect.arrayContaining(['wrist_curl R', 'toe_point L']));
+});
+
+test.each(['neck.hoffmann_sign.L', 'lumbar.crossed_straight_leg_raise.L', 'ankle.thompson.L'])(
+  '%s, which is less urgent or outside the spine, leaves a far region its exercises',
+  key => {
+    const visit = clientAged().measure({'wrist.flexion.R': 30}).examine([key]);
+    expect(visit.suggested()).toContain('wrist_curl R');
+  },
+);
+
+test.each([
+  ['ankle.thompson.L', {'pelvis.straight_leg_raise.L': 40}, []],
+  ['knee.lachman.L', {'pelvis.straight_leg_raise.L': 40}, []],
+  ['ankle.heel_bump.L', {'knee.extension.L': -12}, ['thigh_squeeze L']],
+  ['ankle.thompson.L', {'pelvis.hip_extension.L': 5}, []],
+  ['knee.lachman.L', {'pelvis.hip_adduction.L': 10}, []],
+  ['wrist.snuffbox_tenderness.R', {'shoulder.internal_rotation.R': 30}, ['cross_body_stretch R']],
+  ['elbow.elbow_extension_sign.R', {'shoulder.extension.R': 20}, []],
+])('after %s, the exercises for %o spare the held joint', (key, angles, spared) => {
+  expect(clientAged().measure(angles).examine([key]).suggested()).toEqual(spared);
 });
 
 test('an unanswered question holds its region back too', () => {

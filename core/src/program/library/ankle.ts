@@ -53,7 +53,7 @@ export const ANKLE = [
   ),
   ladder(
     'stretch',
-    {sided: 'limb', alsoLoads: ['knee']},
+    {sided: 'limb', alsoLoads: ['knee', 'pelvis', 'elbow', 'wrist']},
     {
       id: 'towel_calf_stretch',
       dose: hold(3, 30),
@@ -128,8 +128,8 @@ export const ANKLE = [
     {id: 'heel_raise', alsoLoads: ['knee'], dose: reps(3, 12), start: AT_WALL, end: ON_TIPTOE},
     {
       id: 'single_leg_heel_raise',
+      alsoLoads: ['knee', 'pelvis'],
       sided: 'limb',
-      alsoLoads: ['knee'],
       dose: reps(3, 10),
       start: {...AT_WALL, farLeg: [0, -85]},
       end: ON_TIPTOE,

@@ -80,7 +80,7 @@ export const ELBOW = [
   ),
   ladder(
     'strength',
-    {sided: 'limb', alsoLoads: ['wrist']},
+    {sided: 'limb', alsoLoads: ['shoulder', 'wrist']},
     {
       id: 'seated_curl',
       dose: reps(2, 12),
@@ -90,7 +90,7 @@ export const ELBOW = [
   ),
   ladder(
     'strength',
-    {sided: 'limb', alsoLoads: ['wrist']},
+    {sided: 'limb', alsoLoads: ['shoulder', 'wrist']},
     {
       id: 'band_press_down',
       dose: reps(2, 12),

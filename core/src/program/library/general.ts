@@ -30,7 +30,7 @@ export const GENERAL = [
     {alsoLoads: LEGS},
     {
       id: 'seated_march',
-      alsoLoads: ['pelvis'],
+      alsoLoads: ['pelvis', 'ankle'],
       dose: hold(3, 45),
       start: {...SEATED, farLeg: SEATED_LEG},
       end: {leg: [118, 5], arm: [-20, 70], farArm: [40, 140], arrows: [[38, 24, 180]]},
@@ -71,9 +71,10 @@ export const GENERAL = [
   ),
   ladder(
     'strength',
-    {alsoLoads: ARMS_AND_CHEST},
+    {},
     {
       id: 'wall_push_up',
+      alsoLoads: [...ARMS_AND_CHEST, 'ankle'],
       dose: reps(2, 12),
       start: {
         hip: [9.8, 49],
@@ -86,14 +87,14 @@ export const GENERAL = [
     },
     {
       id: 'knee_push_up',
-      alsoLoads: [...ARMS_AND_CHEST, 'lumbar', 'knee'],
+      alsoLoads: [...ARMS_AND_CHEST, 'lumbar', 'pelvis', 'knee'],
       dose: reps(3, 10),
       start: {hip: [20, 16.7], spine: [123], leg: [-57, -115], arm: palmAt(44)},
       end: {hip: [23.5, 8.6], spine: [102], leg: [-78, -115], arrows: [[44, 40, 0]]},
     },
     {
       id: 'push_up',
-      alsoLoads: [...ARMS_AND_CHEST, 'lumbar', 'ankle'],
+      alsoLoads: [...ARMS_AND_CHEST, ...LEGS, 'lumbar'],
       dose: reps(3, 10),
       start: {hip: [45, 23.7], spine: [107], leg: [-73, -73, 0], arm: palmAt(70)},
       end: {hip: [47, 12], spine: [92], leg: [-88, -88, 0], arrows: [[68, 38, 0]]},

@@ -68,7 +68,7 @@ export const KNEE = [
   ),
   ladder(
     'stretch',
-    {sided: 'limb'},
+    {sided: 'limb', alsoLoads: ['ankle']},
     {
       id: 'heel_prop',
       dose: hold(2, 120),
@@ -94,6 +94,7 @@ export const KNEE = [
     },
     {
       id: 'seated_knee_straightening',
+      alsoLoads: ['ankle'],
       dose: reps(3, 12, 3),
       start: {...SEATED, farLeg: SEATED_LEG, props: [chair(), {kind: 'weight', at: 'ankle'}]},
       end: {leg: [88, 88], arc: arc('knee', 35, 72, 27)},
@@ -117,6 +118,7 @@ export const KNEE = [
     },
     {
       id: 'split_squat',
+      alsoLoads: ['pelvis', 'ankle', 'lumbar'],
       sided: 'limb',
       dose: reps(3, 10),
       start: {hip: [0, 46], leg: footAt(18), farLeg: {to: [-25, 8], tip: 45}, arm: HAND_ON_HIP},

@@ -18,6 +18,15 @@ export interface LibraryExercise {
   ladder: readonly string[];
 }
 
+export const ON_HANDS_AND_KNEES = [
+  'shoulder',
+  'elbow',
+  'wrist',
+  'pelvis',
+  'knee',
+  'ankle',
+] as const;
+
 type Traits = Partial<Pick<LibraryExercise, 'alsoLoads' | 'sided'>>;
 
 interface Rung extends Traits {

@@ -37,3 +37,14 @@ test('every exercise has two different drawings, and nobody sinks into the floor
     }
   }
 });
+
+test('an exercise drawn with something in the hand loads the wrist and the elbow', () => {
+  const gripping = LIBRARY_EXERCISES.filter(({poses}) =>
+    poses.start.props?.some(prop => Object.values(prop).flat().includes('grip')),
+  );
+  expect(gripping.length).toBeGreaterThan(15);
+  for (const {id, targetRegion, alsoLoads} of gripping)
+    expect
+      .soft([targetRegion, ...alsoLoads], id)
+      .toEqual(expect.arrayContaining(['wrist', 'elbow']));
+});

@@ -1,5 +1,5 @@
 import type {Pose} from '../../figure';
-import {hold, laddersFor, reps} from './ladder';
+import {ON_HANDS_AND_KNEES, hold, laddersFor, reps} from './ladder';
 import {
   ALL_FOURS,
   FACE_DOWN,
@@ -14,7 +14,6 @@ import {
 
 const ladder = laddersFor('lumbar');
 
-const ON_HANDS_AND_KNEES = ['shoulder', 'elbow', 'wrist', 'pelvis', 'knee'] as const;
 const ON_FOREARMS = ['shoulder', 'elbow', 'thoracic', 'pelvis', 'knee'] as const;
 
 const PROPPED_UP: Pose = {spine: [95, 112, 131], head: [150], arm: [3, 90]};
@@ -39,6 +38,7 @@ export const LUMBAR = [
     },
     {
       id: 'standing_pelvic_tilt',
+      alsoLoads: ['pelvis', 'knee', 'ankle'],
       dose: reps(2, 10, 3),
       start: {hip: [-4, 49], spine: [145, 178, 192], head: [180], leg: footAt(0), arm: [35, 210]},
       end: {hip: [3, 48], spine: [208, 182, 174], arrows: [[-17, 43, 90]]},
@@ -46,7 +46,7 @@ export const LUMBAR = [
   ),
   ladder(
     'posture',
-    {alsoLoads: ['pelvis']},
+    {alsoLoads: ['shoulder', 'pelvis', 'knee', 'ankle']},
     {
       id: 'hip_hinge',
       dose: reps(2, 10),
@@ -72,6 +72,7 @@ export const LUMBAR = [
     },
     {
       id: 'bird_dog',
+      alsoLoads: [...ON_HANDS_AND_KNEES, 'thoracic'],
       dose: reps(2, 8, 5),
       start: ALL_FOURS,
       end: {leg: [-91, -91, -30], farArm: [104], head: [88]},
@@ -89,7 +90,7 @@ export const LUMBAR = [
     },
     {
       id: 'heel_sit_reach',
-      alsoLoads: ['pelvis', 'knee', 'ankle', 'shoulder', 'thoracic'],
+      alsoLoads: [...ON_HANDS_AND_KNEES, 'thoracic'],
       dose: hold(3, 30),
       start: ALL_FOURS,
       end: {
@@ -123,7 +124,7 @@ export const LUMBAR = [
   ),
   ladder(
     'stretch',
-    {sided: 'direction', alsoLoads: ['pelvis', 'thoracic']},
+    {sided: 'direction', alsoLoads: ['pelvis', 'thoracic', 'knee']},
     {
       id: 'knee_roll',
       dose: reps(2, 8, 5),

@@ -31,6 +31,7 @@ export const NECK = [
     },
     {
       id: 'upper_trapezius_stretch',
+      alsoLoads: ['shoulder'],
       dose: hold(3, 20),
       start: {...BUST_FACE_ON, arm: [155, 228, 275], farArm: [-10]},
       end: {head: [158, 138], arm: [138, 218, 275], arc: arc('collar', 205, 170, 29)},
@@ -58,7 +59,7 @@ export const NECK = [
   ),
   ladder(
     'stretch',
-    {},
+    {alsoLoads: ['elbow', 'wrist']},
     {
       id: 'towel_look_up',
       dose: reps(2, 8),
@@ -71,6 +72,7 @@ export const NECK = [
     {},
     {
       id: 'forehead_press',
+      alsoLoads: ['shoulder', 'elbow', 'wrist'],
       dose: reps(2, 5, 5),
       start: BUST,
       end: {
@@ -90,7 +92,7 @@ export const NECK = [
   ),
   ladder(
     'strength',
-    {sided: 'direction'},
+    {sided: 'direction', alsoLoads: ['shoulder', 'elbow', 'wrist']},
     {
       id: 'neck_side_press',
       dose: reps(2, 5, 5),

@@ -66,7 +66,7 @@ export const PELVIS = [
   ),
   ladder(
     'stretch',
-    {sided: 'limb', alsoLoads: ['lumbar', 'knee']},
+    {sided: 'limb', alsoLoads: ['lumbar', 'knee', 'ankle']},
     {
       id: 'seated_hamstring_stretch',
       dose: hold(3, 30),
@@ -75,6 +75,7 @@ export const PELVIS = [
     },
     {
       id: 'strap_hamstring_stretch',
+      alsoLoads: ['lumbar', 'knee', 'ankle', 'elbow', 'wrist'],
       dose: hold(3, 30),
       start: {
         ...FACE_UP,
@@ -88,7 +89,7 @@ export const PELVIS = [
   ),
   ladder(
     'stretch',
-    {sided: 'limb', alsoLoads: ['knee']},
+    {sided: 'limb', alsoLoads: ['lumbar', 'knee', 'ankle']},
     {
       id: 'seated_figure_four',
       dose: hold(3, 30),
@@ -113,7 +114,7 @@ export const PELVIS = [
   ),
   ladder(
     'stretch',
-    {alsoLoads: ['knee']},
+    {alsoLoads: ['knee', 'ankle']},
     {
       id: 'butterfly_stretch',
       dose: hold(3, 30),
@@ -171,7 +172,7 @@ export const PELVIS = [
   ),
   ladder(
     'strength',
-    {alsoLoads: ['lumbar', 'knee']},
+    {alsoLoads: ['lumbar', 'knee', 'ankle']},
     {id: 'bridge', dose: reps(3, 12), start: KNEES_BENT, end: HIPS_LIFTED},
     {
       id: 'single_leg_bridge',
@@ -226,7 +227,7 @@ export const PELVIS = [
   ),
   ladder(
     'strength',
-    {},
+    {alsoLoads: ['knee']},
     {
       id: 'knee_squeeze',
       dose: reps(2, 10, 5),

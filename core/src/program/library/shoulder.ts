@@ -45,6 +45,7 @@ export const SHOULDER = [
     },
     {
       id: 'wall_slide',
+      alsoLoads: ['thoracic', 'elbow'],
       dose: reps(2, 10),
       start: {...STANDING_FACE_ON, arm: [70, 176]},
       end: {
@@ -61,6 +62,7 @@ export const SHOULDER = [
     {sided: 'limb'},
     {
       id: 'table_slide',
+      alsoLoads: ['elbow'],
       dose: reps(2, 10, 5),
       start: {
         ...SEATED,
@@ -78,13 +80,14 @@ export const SHOULDER = [
     },
     {
       id: 'stick_overhead_reach',
+      alsoLoads: ['elbow', 'wrist'],
       dose: reps(2, 10, 5),
       start: {...KNEES_BENT, arm: [166], farArm: [190], props: [STICK]},
       end: {arm: [258], farArm: [236], arc: arc('shoulder', 175, 225, 38)},
     },
     {
       id: 'kneeling_lat_stretch',
-      alsoLoads: ['thoracic', 'knee'],
+      alsoLoads: ['elbow', 'wrist', 'thoracic', 'lumbar', 'pelvis', 'knee', 'ankle'],
       dose: hold(3, 30),
       start: {
         hip: [0, 27.6],
@@ -101,6 +104,7 @@ export const SHOULDER = [
     {sided: 'limb'},
     {
       id: 'pendulum',
+      alsoLoads: ['elbow', 'wrist', 'lumbar'],
       dose: hold(2, 30),
       start: {
         hip: [0, 48.5],
@@ -115,6 +119,7 @@ export const SHOULDER = [
     },
     {
       id: 'stick_side_raise',
+      alsoLoads: ['elbow', 'wrist'],
       dose: reps(2, 10, 5),
       start: {...STANDING_FACE_ON, props: [STICK]},
       end: {arm: [122], farArm: [35, 110], arc: arc('shoulder', 40, 105, 42)},
@@ -125,13 +130,14 @@ export const SHOULDER = [
     {sided: 'limb'},
     {
       id: 'stick_outward_turn',
+      alsoLoads: ['elbow', 'wrist'],
       dose: reps(2, 10, 5),
       start: {...BUST_FACE_ON, arm: [6, [0, 0.1], [0, 0.3]], props: [STICK]},
       end: {arm: FOREARM_OUT, farArm: [0, [90, 0.7]], arrows: [[24, 69, 90]]},
     },
     {
       id: 'doorway_chest_stretch',
-      alsoLoads: ['thoracic'],
+      alsoLoads: ['thoracic', 'elbow'],
       dose: hold(3, 30),
       start: {...ONE_ARM_FACE_ON, arm: [88, 180], props: [wall(30)]},
       end: {
@@ -158,7 +164,7 @@ export const SHOULDER = [
     },
     {
       id: 'towel_back_stretch',
-      alsoLoads: ['elbow'],
+      alsoLoads: ['elbow', 'wrist'],
       dose: hold(3, 20),
       start: {
         ...BUST,
@@ -172,7 +178,7 @@ export const SHOULDER = [
   ),
   ladder(
     'stretch',
-    {sided: 'limb'},
+    {sided: 'limb', alsoLoads: ['elbow', 'wrist']},
     {
       id: 'stick_back_lift',
       dose: reps(2, 10, 5),
@@ -182,7 +188,7 @@ export const SHOULDER = [
   ),
   ladder(
     'strength',
-    {sided: 'limb', alsoLoads: ['elbow']},
+    {sided: 'limb', alsoLoads: ['elbow', 'wrist']},
     {
       id: 'wall_outward_press',
       dose: reps(2, 6, 5),
@@ -191,14 +197,12 @@ export const SHOULDER = [
     },
     {
       id: 'band_outward_turn',
-      alsoLoads: ['elbow', 'wrist'],
       dose: reps(3, 12),
       start: {...ONE_ARM_FACE_ON, arm: FOREARM_IN, props: [wall(-36), band([-36, 62], 'grip')]},
       end: {arm: FOREARM_OUT, arrows: [[23, 71, 90]]},
     },
     {
       id: 'high_outward_turn',
-      alsoLoads: ['elbow', 'wrist'],
       dose: reps(3, 10),
       start: {
         ...STANDING,
@@ -237,7 +241,7 @@ export const SHOULDER = [
     },
     {
       id: 'prone_y_raise',
-      alsoLoads: ['neck', 'thoracic'],
+      alsoLoads: ['neck', 'thoracic', 'lumbar'],
       dose: reps(2, 12),
       start: {
         view: 'back',

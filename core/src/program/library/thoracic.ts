@@ -1,4 +1,4 @@
-import {hold, laddersFor, reps} from './ladder';
+import {ON_HANDS_AND_KNEES, hold, laddersFor, reps} from './ladder';
 import {
   ALL_FOURS,
   BUST_FACE_ON,
@@ -36,6 +36,7 @@ export const THORACIC = [
     },
     {
       id: 'wall_stand',
+      alsoLoads: ['neck'],
       dose: hold(3, 30),
       start: {...STANDING, spine: [184, 176, 156], head: [135, 172], props: [wall(-8)]},
       end: {spine: [180], head: [180], arrows: [[16, 90, 180]]},
@@ -46,13 +47,14 @@ export const THORACIC = [
     {},
     {
       id: 'chair_back_arch',
+      alsoLoads: ['lumbar'],
       dose: reps(2, 8, 3),
       start: {...SEATED, arm: [35, 210]},
       end: {spine: [178, 182, 210], head: [215], arm: [68, 240], arc: arc('ribs', 170, 205, 39)},
     },
     {
       id: 'roller_back_arch',
-      alsoLoads: ['neck', 'lumbar'],
+      alsoLoads: ['neck', 'lumbar', 'shoulder'],
       dose: reps(2, 8, 3),
       start: {
         ...KNEES_BENT,
@@ -66,7 +68,7 @@ export const THORACIC = [
   ),
   ladder(
     'stretch',
-    {alsoLoads: ['lumbar']},
+    {alsoLoads: ['lumbar', 'shoulder']},
     {
       id: 'seated_back_rounding',
       dose: hold(3, 15),
@@ -75,7 +77,7 @@ export const THORACIC = [
     },
     {
       id: 'cat_cow',
-      alsoLoads: ['neck', 'lumbar', 'shoulder', 'elbow', 'wrist', 'knee'],
+      alsoLoads: ['neck', 'lumbar', ...ON_HANDS_AND_KNEES],
       dose: reps(2, 10),
       start: {...ALL_FOURS, spine: [68, 90, 124], head: [142]},
       end: {spine: [138, 108, 70], head: [48], arrows: [[13, 44, 180]]},
@@ -83,7 +85,7 @@ export const THORACIC = [
   ),
   ladder(
     'stretch',
-    {sided: 'direction', alsoLoads: ['lumbar']},
+    {sided: 'direction', alsoLoads: ['neck', 'lumbar']},
     {
       id: 'seated_trunk_turn',
       dose: reps(2, 8, 3),
@@ -92,7 +94,7 @@ export const THORACIC = [
     },
     {
       id: 'kneeling_trunk_turn',
-      alsoLoads: ['neck', 'lumbar', 'shoulder', 'elbow', 'wrist', 'knee'],
+      alsoLoads: ['neck', 'lumbar', ...ON_HANDS_AND_KNEES],
       dose: reps(2, 8, 3),
       start: ALL_FOURS,
       end: {arm: [182], face: 0, arc: arc('shoulder', 105, 165, 33)},
@@ -114,6 +116,7 @@ export const THORACIC = [
     },
     {
       id: 'standing_side_reach',
+      alsoLoads: ['lumbar', 'shoulder', 'pelvis'],
       dose: hold(3, 20),
       start: STANDING_FACE_ON,
       end: {
@@ -135,7 +138,7 @@ export const THORACIC = [
     },
     {
       id: 'bent_over_row',
-      alsoLoads: ['shoulder', 'elbow', 'wrist', 'lumbar', 'pelvis'],
+      alsoLoads: ['shoulder', 'elbow', 'wrist', 'lumbar', 'pelvis', 'knee', 'ankle'],
       dose: reps(3, 10),
       start: {hip: [-8, 47], spine: [118], leg: footAt(0), arm: [0], props: [DUMBBELL]},
       end: {arm: [-100, 5], arrows: [[20, 32, 180]]},
