@@ -25,9 +25,9 @@ async function addRom(
 test('special tests done offline give findings at once, outlast a reload, and become Analysed on reconnecting', async ({
   openApp,
   server,
+  admin,
+  clientId,
 }) => {
-  const admin = await server.newAdmin();
-  const clientId = await admin.addClient();
   const phone = await openApp(admin);
   const {page} = phone;
   await phone.tap('New assessment');
@@ -66,10 +66,9 @@ test('special tests done offline give findings at once, outlast a reload, and be
 
 test("a failing analysis shows Failed, and Retry mends it without undoing the trainer's edits", async ({
   openApp,
-  server,
+  admin,
+  clientId,
 }) => {
-  const admin = await server.newAdmin();
-  const clientId = await admin.addClient();
   await addRom(admin, clientId, {'shoulder.flexion.R': 100, 'neck.flexion': 33});
   const phone = await openApp(admin);
   await phone.open('Range of motion · 2 measurements');
@@ -110,9 +109,8 @@ test("a failing analysis shows Failed, and Retry mends it without undoing the tr
 
 test('a referral holds its region until the trainer who takes the client over records clearance', async ({
   openApp,
-  server,
+  admin,
 }) => {
-  const admin = await server.newAdmin();
   const trainer = await newColleague(admin);
   const clientId = await trainer.addClient();
   const id = await trainer.add('/assessments', {clientId, type: 'special'});
@@ -145,10 +143,9 @@ test('a referral holds its region until the trainer who takes the client over re
 
 test('dating an assessment back resolves its finding on the Findings tab, and deleting it asks first', async ({
   openApp,
-  server,
+  admin,
+  clientId,
 }) => {
-  const admin = await server.newAdmin();
-  const clientId = await admin.addClient();
   await addRom(admin, clientId, {'shoulder.flexion.R': 170}, '2025-11-03');
   await addRom(admin, clientId, {'shoulder.flexion.R': 100});
   const phone = await openApp(admin);

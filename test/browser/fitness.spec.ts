@@ -13,9 +13,8 @@ const scoresOf = (user, clientId) =>
 
 test('check 6: 8 chair stands at 70 is below normal for a man, a woman and sex "other"', async ({
   openApp,
-  server,
+  admin,
 }) => {
-  const admin = await server.newAdmin();
   const people = {M: 'Walter Berg', F: 'Helen Okafor', other: 'Robin Vale'};
   const ids = {};
   for (const [sex, name] of Object.entries(people))
@@ -45,9 +44,8 @@ test('check 6: 8 chair stands at 70 is below normal for a man, a woman and sex "
 
 test('scores are refused, confirmed or kept as typed, and imperial ones do not drift', async ({
   openApp,
-  server,
+  admin,
 }) => {
-  const admin = await server.newAdmin();
   const clientId = await admin.addClient({birthDate: bornAged(32)});
   const earlier = await admin.add('/assessments', {
     clientId,
@@ -102,8 +100,7 @@ test('scores are refused, confirmed or kept as typed, and imperial ones do not d
   await scoresOf(admin, clientId).toEqual({step_test: 110, sit_and_reach: 4, grip: 27.66913457});
 });
 
-test('the phone runs the timed tests by the clock, with sound', async ({openApp, server}) => {
-  const admin = await server.newAdmin();
+test('the phone runs the timed tests by the clock, with sound', async ({openApp, admin}) => {
   await admin.addClient({birthDate: bornAged(65)});
   const phone = await openApp(admin);
   await openFitnessForm(phone, 'Min-jun Park');

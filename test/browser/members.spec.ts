@@ -57,8 +57,7 @@ test('offline, a weekly booking is made, marked, moved and cancelled', async ({
   await phone.tap('Min-jun Park, 14:00–14:50, Booked');
   await phone.open('Cancel booking');
 
-  await phone.tab('Clients');
-  await phone.open('Min-jun Park');
+  await phone.openClient('Min-jun Park');
   await phone.tab('Attendance');
   await expect(phone.text('100 %')).toBeVisible();
   await expect(phone.text('1 cancelled')).toBeVisible();
@@ -118,8 +117,7 @@ test('a package is sold, renewed and corrected, with the same dates in Seoul and
   await expect.poll(amounts).toEqual([180_000, 180_000]);
 
   const abroad = await openApp(admin, {timezoneId: LOS_ANGELES});
-  await abroad.tab('Clients');
-  await abroad.open('Min-jun Park');
+  await abroad.openClient('Min-jun Park');
   await abroad.tab('Payments');
   await abroad.open('1 Jan 2025 · Card');
   await abroad.fill('Amount', '150000');
@@ -137,17 +135,15 @@ test('a package is sold, renewed and corrected, with the same dates in Seoul and
 
 test('an injury is followed to its recovery; the client is exported, deleted and restored', async ({
   openApp,
-  server,
+  admin,
 }) => {
-  const admin = await server.newAdmin();
   const colleague = await newColleague(admin);
   const colleaguesClient = await colleague.addClient({name: 'Priya Raman'});
   await colleague.delete(`/clients/${colleaguesClient}`);
   const clientId = await admin.addClient();
   const daysAgo = (days: number) => addDays(dayIn(Date.now(), 'UTC'), -days);
   const phone = await openApp(admin);
-  await phone.tab('Clients');
-  await phone.open('Min-jun Park');
+  await phone.openClient('Min-jun Park');
   await phone.tab('Injuries');
   await phone.tap('New injury');
   const map = phone.page.getByRole('img', {name: 'Body map', exact: true});

@@ -10,10 +10,9 @@ async function openFromMore(phone, entry) {
 
 test('check 8: a booking marked No-show shows in Stats as 1 no-show for that day', async ({
   openApp,
-  server,
+  admin,
+  clientId,
 }) => {
-  const admin = await server.newAdmin();
-  const clientId = await admin.addClient();
   await admin.add('/bookings', {clientId, start: new Date().toISOString(), durationMin: 50});
   const phone = await openApp(admin);
   await phone.tap('No-show: Min-jun Park');
@@ -36,16 +35,14 @@ test('check 8: a booking marked No-show shows in Stats as 1 no-show for that day
 
 test('check 9: a client with two packages is in the re-registration rate', async ({
   openApp,
-  server,
+  admin,
 }) => {
-  const admin = await server.newAdmin();
   await admin.addClient();
   const phone = await openApp(admin);
   await phone.tab('Stats');
   await expect(phone.row('Re-registration')).toContainText('–0 of 0 clients');
 
-  await phone.tab('Clients');
-  await phone.open('Min-jun Park');
+  await phone.openClient('Min-jun Park');
   await phone.tab('Payments');
   for (const amount of ['450', '500']) {
     await phone.tap('New payment');
@@ -68,9 +65,8 @@ test('check 9: a client with two packages is in the re-registration rate', async
 
 test("check 10: the admin sees 3 and 5 clients, and cannot edit a trainer's assessment", async ({
   openApp,
-  server,
+  admin,
 }) => {
-  const admin = await server.newAdmin();
   const ana = await newColleague(admin, 'trainer', 'Ana Costa');
   const ben = await newColleague(admin, 'trainer', 'Ben Ito');
   const clientId = await ana.addClient({name: 'Tomás Rivera'});
@@ -110,8 +106,8 @@ test("check 10: the admin sees 3 and 5 clients, and cannot edit a trainer's asse
 test('the admin invites, searches, reassigns, deactivates and hands the role on', async ({
   openApp,
   server,
+  admin,
 }) => {
-  const admin = await server.newAdmin();
   const phone = await openApp(admin);
   const unwanted = await admin.post('/invites', {role: 'trainer'});
   await openFromMore(phone, 'Trainers');
@@ -206,9 +202,8 @@ test('a lecture is added, opens with no token, fails plainly offline, and is rem
 
 test('an admin edits the facility, names a successor, asks for deletion and cancels it', async ({
   openApp,
-  server,
+  admin,
 }) => {
-  const admin = await server.newAdmin();
   const successor = await newColleague(admin);
   const phone = await openApp(admin);
   await openFromMore(phone, 'Settings');

@@ -7,8 +7,8 @@ const naturalWidth = (image: HTMLImageElement) => image.naturalWidth;
 test('a paper chart imported offline survives a restart, and is read with zoom on a second device', async ({
   openApp,
   server,
+  admin,
 }) => {
-  const admin = await server.newAdmin();
   await admin.addClient({name: 'Tomás Rivera', birthDate: '1990-05-14'});
   const phone = await openApp(admin);
   await phone.tap('New client');
@@ -41,8 +41,7 @@ test('a paper chart imported offline survives a restart, and is read with zoom o
   expect(await filesIn(server.mediaDir, id)).toHaveLength(6);
 
   const tablet = await openApp(admin);
-  await tablet.tab('Clients');
-  await tablet.open('Lucía Rivera');
+  await tablet.openClient('Lucía Rivera');
   await tablet.tap('Edit client');
   await tablet.tap('Page 1 of 3');
   const page = (number: number) => tablet.page.getByRole('img', {name: `Page ${number} of 3`});
@@ -74,9 +73,8 @@ test('a paper chart imported offline survives a restart, and is read with zoom o
 
 test('an oversized page loses nothing typed, and a refused one can be seen until it is dismissed', async ({
   openApp,
-  server,
+  admin,
 }) => {
-  const admin = await server.newAdmin();
   const phone = await openApp(admin);
   const photo = await picture().jpeg().toBuffer();
   await phone.tap('New client');

@@ -11,8 +11,7 @@ async function measure(trainer: TestUser, clientId: string, angles: Record<strin
 }
 
 async function openProgram(phone: Phone) {
-  await phone.tab('Clients');
-  await phone.open('Min-jun Park');
+  await phone.openClient('Min-jun Park');
   await phone.tab('Program');
   return phone;
 }
@@ -28,10 +27,9 @@ const exerciseNames = ({page}: Phone) =>
 
 test('offline, a suggestion is changed, saved and printed; a second phone then shows the same', async ({
   openApp,
-  server,
+  admin,
+  clientId,
 }) => {
-  const admin = await server.newAdmin();
-  const clientId = await admin.addClient();
   await measure(admin, clientId, {'shoulder.flexion.R': 120});
   const phone = await openProgram(await openApp(admin));
   await expect(phone.text('Suggested program')).toBeVisible();
@@ -86,10 +84,9 @@ test('offline, a suggestion is changed, saved and printed; a second phone then s
 
 test('new findings are offered as changes, the earlier program stays, and a referral holds a region back', async ({
   openApp,
-  server,
+  admin,
+  clientId,
 }) => {
-  const admin = await server.newAdmin();
-  const clientId = await admin.addClient();
   await measure(admin, clientId, {'knee.flexion.L': 80, 'wrist.flexion.L': 40});
   const {suggestion} = await admin.bundle(clientId);
   const lastWeek = {'x-edited-at': `${Date.now() - 7 * 86_400_000}`, 'x-sent-at': `${Date.now()}`};
@@ -125,9 +122,8 @@ test('new findings are offered as changes, the earlier program stays, and a refe
 
 test("the library is searched and filtered, and a facility's exercise is added and archived", async ({
   openApp,
-  server,
+  admin,
 }) => {
-  const admin = await server.newAdmin();
   const phone = await openApp(admin);
   await phone.tab('More');
   await phone.open('Exercise library');

@@ -1,9 +1,11 @@
 import {expect, test} from '../support/browserTest';
 import {dayAgo} from '../support/fitness';
 
-test('a trend follows any measurement, and two visits are compared', async ({openApp, server}) => {
-  const admin = await server.newAdmin();
-  const clientId = await admin.addClient();
+test('a trend follows any measurement, and two visits are compared', async ({
+  openApp,
+  admin,
+  clientId,
+}) => {
   for (const [daysAgo, type, unit, values] of [
     [84, 'rom', 'deg', {'shoulder.flexion.L': 165, 'shoulder.flexion.R': 101}],
     [42, 'rom', 'deg', {'shoulder.flexion.L': 166, 'shoulder.flexion.R': 118}],
@@ -16,8 +18,7 @@ test('a trend follows any measurement, and two visits are compared', async ({ope
     await admin.post(`/assessments/${id}/analyse`, {measurements});
   }
   const phone = await openApp(admin);
-  await phone.tab('Clients');
-  await phone.open('Min-jun Park');
+  await phone.openClient('Min-jun Park');
 
   await expect(phone.text('Right +31°')).toBeVisible();
   const chart = phone.page.getByRole('img', {

@@ -5,9 +5,8 @@ import {expect, test} from '../support/browserTest';
 
 test('both PDFs are made for the first time after the network has really gone', async ({
   openApp,
-  server,
+  admin,
 }) => {
-  const admin = await server.newAdmin();
   const clientId = await admin.addClient({name: '김순자'});
   const rom = await admin.add('/assessments', {clientId, type: 'rom'});
   await admin.post(`/assessments/${rom}/analyse`, {

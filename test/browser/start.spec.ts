@@ -22,9 +22,8 @@ test('check 1: a new trainer signs up, creates a facility and sees "No clients y
 
 test('check 2: a client with an empty name is refused and no record is made', async ({
   openApp,
-  server,
+  admin,
 }) => {
-  const admin = await server.newAdmin();
   const phone = await openApp(admin);
   await phone.tap('New client');
   await phone.fill('Birth date', '18 April 1992');
@@ -41,8 +40,11 @@ test('check 2: a client with an empty name is refused and no record is made', as
   await expect.poll(async () => (await admin.get('/clients/revisions')).clients).toHaveLength(1);
 });
 
-test('an invited trainer joins with a code typed in lower case', async ({openApp, server}) => {
-  const admin = await server.newAdmin();
+test('an invited trainer joins with a code typed in lower case', async ({
+  openApp,
+  server,
+  admin,
+}) => {
   const {code} = await admin.post('/invites', {role: 'trainer'});
   const phone = await openApp(await server.signUp());
   await phone.open('Join by invite code');

@@ -2,8 +2,7 @@ import {newColleague} from '../support/apiClient';
 import {expect, test} from '../support/browserTest';
 
 async function editClient(phone, label, text) {
-  await phone.tab('Clients');
-  await phone.open('Min-jun');
+  await phone.openClient('Min-jun');
   await phone.tap('Edit client');
   await phone.fill(label, text);
   await phone.tap('Save');
@@ -38,11 +37,10 @@ const everythingStored = ({page}) =>
 
 test('two phones that edit different fields of one client offline both keep their edits', async ({
   openApp,
-  server,
+  admin,
+  clientId,
 }) => {
-  const trainer = await server.newAdmin();
-  const clientId = await trainer.addClient();
-  const phones = [await openApp(trainer), await openApp(trainer)];
+  const phones = [await openApp(admin), await openApp(admin)];
   for (const [index, [label, text]] of [
     ['Name', 'Min-jun Park-Lee'],
     ['Phone (optional)', '010-5550-0199'],
@@ -58,7 +56,7 @@ test('two phones that edit different fields of one client offline both keep thei
     await expect(phone.button('All synced')).toBeVisible();
   }
 
-  expect((await trainer.bundle(clientId)).client).toMatchObject({
+  expect((await admin.bundle(clientId)).client).toMatchObject({
     name: 'Min-jun Park-Lee',
     phone: '010-5550-0199',
   });
@@ -68,9 +66,8 @@ test('two phones that edit different fields of one client offline both keep thei
 
 test('a full store shows an error, and a 403 shows "Not allowed" and keeps the text readable', async ({
   openApp,
-  server,
+  admin,
 }) => {
-  const admin = await server.newAdmin();
   const trainer = await newColleague(admin);
   const clientId = await trainer.addClient();
   const phone = await openApp(trainer);
@@ -100,21 +97,21 @@ test('a full store shows an error, and a 403 shows "Not allowed" and keeps the t
 test('unsent work survives a forced sign-out, a chosen one warns of it, and nothing reaches the next user', async ({
   openApp,
   server,
+  admin,
+  clientId,
 }) => {
-  const trainer = await server.newAdmin();
-  const clientId = await trainer.addClient();
-  const phone = await openApp(trainer);
+  const phone = await openApp(admin);
   await phone.button('All synced').waitFor();
   await phone.setSwitch('No network', true);
   await editClient(phone, 'Chart notes', 'Kept for my return');
   await goHome(phone);
-  await server.query('delete from sessions where profile_id = $1', [trainer.id]);
+  await server.query('delete from sessions where profile_id = $1', [admin.id]);
   await phone.setSwitch('No network', false);
   await expect(phone.text(/^You were signed out/)).toBeVisible();
-  await signIn(phone, trainer);
+  await signIn(phone, admin);
   await phone.button('All synced').waitFor();
-  await trainer.renew();
-  expect((await trainer.bundle(clientId)).client.chartNotes).toBe('Kept for my return');
+  await admin.renew();
+  expect((await admin.bundle(clientId)).client.chartNotes).toBe('Kept for my return');
 
   await phone.setSwitch('No network', true);
   await editClient(phone, 'Chart notes', 'Never sent');

@@ -11,7 +11,11 @@ export {expect};
 const NETWORK_NOISE = /^Failed to load resource/;
 
 export const test = base.extend<
-  {openApp: (user?: TestUser, options?: BrowserContextOptions) => Promise<Phone>},
+  {
+    admin: TestUser;
+    clientId: string;
+    openApp: (user?: TestUser, options?: BrowserContextOptions) => Promise<Phone>;
+  },
   {server: TestServer}
 >({
   server: [
@@ -24,6 +28,12 @@ export const test = base.extend<
     },
     {scope: 'worker'},
   ],
+
+  /** The admin of a facility that is this test's alone. */
+  admin: async ({server}, use) => use(await server.newAdmin()),
+
+  /** The admin's client, Min-jun Park. */
+  clientId: async ({admin}, use) => use(await admin.addClient()),
 
   /** Each call is another phone. A console error on any of them fails the test. */
   openApp: async ({browser, server}, use) => {

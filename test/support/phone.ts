@@ -10,6 +10,8 @@ export function phoneOn(page: Page) {
     (name: Name) =>
       app.getByRole(role, {name, exact}).last();
   const button = byRole('button');
+  const open = (words: Name) => app.getByRole('button', {name: words}).first().click();
+  const tab = (name: Name) => byRole('tab')(name).click();
   const panel = page.locator('#bench');
 
   /** Opens the bench panel, does something in it, and folds it away again. */
@@ -32,8 +34,12 @@ export function phoneOn(page: Page) {
         .filter({visible: true})
         .and(page.locator(':not([aria-hidden="true"] *, [inert] *)')),
     tap: (name: Name) => button(name).click(),
-    open: (words: Name) => app.getByRole('button', {name: words}).first().click(),
-    tab: (name: Name) => byRole('tab')(name).click(),
+    open,
+    tab,
+    async openClient(name: Name) {
+      await tab('Clients');
+      await open(name);
+    },
     choose: (name: Name) => byRole('radio')(name).click(),
     tick: (name: Name) => byRole('checkbox')(name).or(byRole('switch')(name)).click(),
     fill: (label: Name, text: string) => byRole('textbox')(label).fill(text),

@@ -18,7 +18,7 @@ import {attemptLimit} from '../auth/attemptLimit';
 import {callerOf} from '../auth/guard';
 import type {Api, Services} from '../services';
 import {claimReceipt} from '../sync/receipts';
-import {sendCsv} from '../transfer/csv';
+import {csvQuerySchema, sendCsv} from '../transfer/csv';
 import {marksSheet} from './marksSheet';
 import {classOf, classRunBy, classesOf, readBoard} from './readClasses';
 import {classes} from './tables';
@@ -93,7 +93,7 @@ function instructorRoutes(api: Api, services: Services): void {
       schema: {
         summary: "Every student's values and mean error, as CSV",
         params,
-        querystring: z.object({language: z.enum(['en', 'ko']).default('en')}),
+        querystring: csvQuerySchema,
       },
     },
     async (request, reply) => {

@@ -1,6 +1,11 @@
 import {Readable} from 'node:stream';
 import type {FastifyReply} from 'fastify';
 import Papa from 'papaparse';
+import {z} from 'zod';
+
+/** Chooses the language of a sheet's headings. */
+export const csvQuerySchema = z.object({language: z.enum(['en', 'ko']).default('en')});
+export type CsvQuery = z.infer<typeof csvQuerySchema>;
 
 export type CsvRow = (string | number | null)[];
 

@@ -7,18 +7,23 @@ import {visibleClients} from '../directory/visibleClients';
 import {readBundleAs} from '../records/readBundles';
 import {clients} from '../records/tables';
 import type {Api, Services} from '../services';
-import {sendCsv, sendFile} from './csv';
+import {csvQuerySchema, sendCsv, sendFile} from './csv';
 import {exportRows} from './exportTables';
 import {wholeRecord} from './wholeRecord';
 
 const config = {access: 'staff'} as const;
-const querystring = z.object({language: z.enum(['en', 'ko']).default('en')});
 
 export function exportRoutes(api: Api, {db, media}: Services): void {
   for (const table of EXPORT_TABLES) {
     api.get(
       `/exports/${table}`,
-      {config, schema: {summary: `The ${table} that the caller may read, as CSV`, querystring}},
+      {
+        config,
+        schema: {
+          summary: `The ${table} that the caller may read, as CSV`,
+          querystring: csvQuerySchema,
+        },
+      },
       async (request, reply) => {
         const caller = staffOf(request);
         const scope = visibleClients(caller);
@@ -35,7 +40,7 @@ export function exportRoutes(api: Api, {db, media}: Services): void {
       schema: {
         summary: "A client's whole record with its files, as ZIP",
         params: z.object({id: idSchema}),
-        querystring,
+        querystring: csvQuerySchema,
       },
     },
     async (request, reply) => {

@@ -3,15 +3,14 @@ import {eq, inArray, type SQL} from 'drizzle-orm';
 import {chunk, groupBy} from 'es-toolkit';
 import type {Queryable} from '../db/database';
 import {assessments, bookings, clients, injuries, measurements, payments} from '../records/tables';
-import type {CsvRow} from './csv';
+import type {CsvQuery, CsvRow} from './csv';
 
 const CLIENTS_PER_BATCH = 250;
 
-export interface ExportRequest {
+export interface ExportRequest extends CsvQuery {
   db: Queryable;
   /** Which clients. */
   scope: SQL | undefined;
-  language: 'en' | 'ko';
   timeZone: string;
 }
 
