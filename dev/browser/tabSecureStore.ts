@@ -39,7 +39,7 @@ function claim(secret: string): Promise<void> {
   });
 }
 
-/** In `sessionStorage`, so that each tab can be another user. */
+/** `sessionStorage` is not shared between tabs, which lets two tabs sign in as two people. */
 export const tabSecureStore: SecureStore = {
   read: async () => {
     const secret = sessionStorage.getItem(KEY);

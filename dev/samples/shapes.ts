@@ -19,7 +19,7 @@ export const PAINT = {
   shorts: '#2B3446',
 };
 
-export const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 export const mix = (from: number, to: number, share: number): number => from + (to - from) * share;
 
 /** A heading of 0 is down and 90 is to the right. */

@@ -8,7 +8,7 @@ import {specialRules} from '../special/rules';
 import type {Evaluation, FindingDraft, RuleSet, Subject} from './ruleSet';
 
 /** Raise this whenever a threshold or a table changes what is found. */
-export const RULES_VERSION = 1;
+const RULES_VERSION = 1;
 
 export const RULES_BY_TYPE: Record<AssessmentType, RuleSet> = {
   posture: postureRules,

@@ -6,7 +6,7 @@ export function practiceSubjectKey(subject: string): string {
   return subject.normalize('NFKC').toLowerCase().replace(/\s/g, '');
 }
 
-/** Values match on subject, movement and side. */
+/** The same for everyone who took this measurement of this person. */
 export function comparisonIdOf({subject, key}: Pick<ClassSubmission, 'subject' | 'key'>): string {
   return `${key} ${practiceSubjectKey(subject)}`;
 }

@@ -34,7 +34,7 @@ function standardOf<Column extends string>(
   return met === null ? null : {met, limit: agreed(limits)};
 }
 
-/** These stand apart from the grade: a normal score can miss them. */
+/** Each has limits of its own, so even a score graded normal may fall short. */
 export function seniorStandards(score: FitnessScore): SeniorStandards {
   const isForTest = (column: string): boolean => column.startsWith(score.test);
   const fallsColumn = score.test === 'chair_stand' ? 'below_average_if_under' : undefined;

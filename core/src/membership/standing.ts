@@ -2,7 +2,7 @@ import {sortBy, sumBy, uniq} from 'es-toolkit';
 import {addDays, dayIn, type Day} from '../calendar';
 import type {Attendance, Chart, ClientStatus, Payment} from '../records';
 
-export const LAPSE_DAYS = 60;
+const LAPSE_DAYS = 60;
 
 /** What a client's whole history comes to. Its dates may lie in the future. */
 export interface Standing {
@@ -42,7 +42,7 @@ export function sessionsLeft(chart: Chart): number {
 }
 
 /** The first day on which the client counts as lapsed, if nothing more happens. */
-export function lapsesOn(chart: Chart, timeZone: string): Day {
+function lapsesOn(chart: Chart, timeZone: string): Day {
   const lastDayOf = (mark: Attendance): Day[] =>
     startsOf(chart, mark)
       .slice(-1)

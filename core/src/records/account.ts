@@ -3,9 +3,9 @@ import {isTimeZone} from '../calendar';
 import {currencySchema, idSchema, instantSchema, nameSchema, typedCodeSchema} from './primitives';
 import {facilityExerciseSchema} from './program';
 
-export const MIN_PASSWORD_LENGTH = 8;
+const MIN_PASSWORD_LENGTH = 8;
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .trim()
   .toLowerCase()

@@ -1,6 +1,6 @@
 import {normTable} from './normTable';
 
-/** Repetitions: men from the toes, women from the knees. */
+/** Counts of full push-ups for men, and of knee push-ups for women. */
 // prettier-ignore
 export const PUSH_UPS = normTable({
   source: 'csep',

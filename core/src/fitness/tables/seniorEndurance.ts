@@ -24,7 +24,7 @@ export const TWO_MIN_STEP = normTable({
   ],
 });
 
-/** Yards. Estimated, not published: the middle of the normal range ± 2.44 half-widths. */
+/** Yards. Estimated, not published: the normal range, widened 2.44 times about its centre. */
 // prettier-ignore
 export const SIX_MIN_WALK_TAILS = normTable({
   source: 'rikli_jones',

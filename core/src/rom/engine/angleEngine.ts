@@ -61,7 +61,7 @@ function arcBetween(start: Pose, end: Pose): number {
   quat.multiply(turn, turn, end.attitude);
   quat.multiply(turn, turn, inverseOf(start.attitude));
   const [x, y, z, w] = turn;
-  // Nothing ever flips the sign of w, which is what tells 185° from 175°.
+  // w is never made positive, so a turn past 180° does not fold back.
   return 2 * Math.atan2(Math.hypot(x, y, z), w) * DEGREES_PER_RADIAN;
 }
 

@@ -11,7 +11,7 @@ const STANDARD_GRAVITY = 9.80665;
 /** One reading, in the phone's own axes. */
 export interface MotionSample {
   timeMs: number;
-  /** m/s² with gravity: face up, z is +9.8. */
+  /** In m/s², gravity included. A phone lying on its back reads +9.8 on z. */
   acceleration: MotionVector;
   /** rad/s, right-handed. Null without a gyroscope. */
   rotationRate: MotionVector | null;
