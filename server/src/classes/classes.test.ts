@@ -35,7 +35,7 @@ test('wrong codes are slowed, without blocking a class already joined or a class
   const student = await server.signUp();
   await student.post(`/classes/${session.code}/join`);
   const errors = [];
-  for (const _ of range(11))
+  for (let tries = 0; tries < 11; tries++)
     errors.push((await student.call('POST', '/classes/000000/join')).body.error);
 
   expect(errors).toEqual([...Array(10).fill('wrong_code'), 'too_many_attempts']);
