@@ -30,6 +30,8 @@ export async function buildServer(
     trustProxy: trustedProxies ?? false,
     logger: log ? {...log, serializers: privateSerializers} : false,
     bodyLimit: MAX_BODY_BYTES,
+    // A limit on silence, not on length: a slow upload may take longer.
+    connectionTimeout: 120_000,
     routerOptions: {maxParamLength: 200},
     frameworkErrors: answerError,
   });

@@ -4,7 +4,10 @@ import {PASSWORD} from '../support/apiClient';
 const CSV = 'Name,Birth date\nAna Costa,1985-03-02\n';
 
 /** A request that the route would accept, aimed at the world's records. */
-export function validRequest({ids, callers, newRecords, lecture, upload}, {name, method, url}) {
+export function validRequest(
+  {ids, callers, newRecords, lecture, exercise, upload},
+  {name, method, url},
+) {
   const clientId = ids.clients;
   const [, resource, , part] = url.split('/');
   const trainerId = callers.otherTrainer.id;
@@ -56,6 +59,8 @@ export function validRequest({ids, callers, newRecords, lecture, upload}, {name,
     'GET /stats': {query: {from: '2027-01-01', to: '2027-01-31'}},
     'PATCH /classes/:id': {body: {subjects: ['Subject A']}},
     'POST /classes/:code/submissions': {body: {key: 'knee.flexion.R', value: 120}},
+    'POST /exercises': {body: exercise},
+    'PATCH /exercises/:id': {body: {archived: true}},
     'POST /lectures': {body: lecture},
     'PATCH /lectures/:id': {body: {title: 'Renamed'}},
   }[name];

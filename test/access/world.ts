@@ -84,6 +84,13 @@ export async function buildWorld() {
     url: 'https://lectures.example/squat',
   };
   ids.lectures = await admin.add('/lectures', lecture);
+  const exercise = {
+    name: 'Sled push',
+    category: 'strength',
+    targetRegion: 'knee',
+    instructions: 'Push the sled.',
+  };
+  ids.exercises = await admin.add('/exercises', exercise);
   ids.invites = (await admin.post('/invites', {role: 'trainer'})).code;
   const lesson = await callers.instructor.post('/classes');
   await callers.student.post(`/classes/${lesson.code}/join`);
@@ -127,6 +134,7 @@ export async function buildWorld() {
     ids,
     newRecords,
     lecture,
+    exercise,
     upload,
     send,
     undoChanges: await snapshotTables(server),

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {Text} from './Text';
 
@@ -10,7 +10,13 @@ function initialsOf(name: string): string {
   return (first + (rest.at(-1) ?? '')).toUpperCase();
 }
 
-export function Avatar({name, size = 40}: {name: string; size?: number}): ReactNode {
+export const Avatar = memo(function Avatar({
+  name,
+  size = 40,
+}: {
+  name: string;
+  size?: number;
+}): ReactNode {
   return (
     <View
       aria-hidden
@@ -21,4 +27,4 @@ export function Avatar({name, size = 40}: {name: string; size?: number}): ReactN
       </Text>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import {TONES, type Tone} from '../themes/tones';
 import type {PressHandler} from './Button';
@@ -13,7 +13,12 @@ interface ChipProps {
   onGradient?: boolean;
 }
 
-export function Chip({label, tone = 'neutral', icon, onGradient = false}: ChipProps): ReactNode {
+export const Chip = memo(function Chip({
+  label,
+  tone = 'neutral',
+  icon,
+  onGradient = false,
+}: ChipProps): ReactNode {
   const {text, ground} = TONES[tone];
   return (
     <View
@@ -24,7 +29,7 @@ export function Chip({label, tone = 'neutral', icon, onGradient = false}: ChipPr
       </Text>
     </View>
   );
-}
+});
 
 /** A chip that is switched on and off, as in a row of filters. */
 export function ChoiceChip({

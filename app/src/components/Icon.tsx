@@ -1,5 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import type {ColourName} from '../themes/palettes';
 import {useTheme} from '../themes/Theme';
@@ -8,7 +8,7 @@ import {TONES, type Tone} from '../themes/tones';
 /** Import each from its own file, `lucide-react-native/icons/moon`: the index holds 2,000 modules. */
 export type IconShape = LucideIcon;
 
-export function Icon({
+export const Icon = memo(function Icon({
   shape: Shape,
   size = 20,
   colour = 'ink',
@@ -23,10 +23,10 @@ export function Icon({
       <Shape size={size} color={colours[colour]} />
     </View>
   );
-}
+});
 
 /** An icon on a round tinted ground, as rows and empty states lead with. */
-export function IconBadge({
+export const IconBadge = memo(function IconBadge({
   shape,
   size = 40,
   tone = 'accent',
@@ -42,4 +42,4 @@ export function IconBadge({
       <Icon shape={shape} size={size / 2} colour={TONES[tone].text} />
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import {clamp} from 'es-toolkit';
 import {LinearGradient} from 'expo-linear-gradient';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {useTheme} from '../themes/Theme';
@@ -15,7 +15,7 @@ interface Props {
 
 const STROKE = 6;
 
-export function ProgressRing({
+export const ProgressRing = memo(function ProgressRing({
   share,
   label,
   text,
@@ -55,7 +55,7 @@ export function ProgressRing({
       </Text>
     </View>
   );
-}
+});
 
 export function ProgressBar({share, label}: Props): ReactNode {
   const {colours} = useTheme();

@@ -4,7 +4,7 @@ import {useCallback, useMemo} from 'react';
 import {showFailure} from '../components/toast';
 import {useSession} from '../session/contexts';
 import {deviceKeys} from '../session/queryCache';
-import {useOnScreen} from './useOnScreen';
+import {useNotifyOnScreen} from './useOnScreen';
 
 function useOwnCharts(deleted: boolean): Chart[] {
   const {engine} = useSession();
@@ -12,7 +12,7 @@ function useOwnCharts(deleted: boolean): Chart[] {
     queryKey: deviceKeys.charts,
     queryFn: engine.charts,
     initialData: engine.charts,
-    subscribed: useOnScreen(),
+    notifyOnChangeProps: useNotifyOnScreen(),
   });
   const trainerId = engine.me().profile.id;
   return useMemo(
@@ -40,7 +40,7 @@ export function useBundle(clientId: string): UseQueryResult<Bundle | null> {
     queryKey: deviceKeys.bundle(clientId),
     queryFn: () => engine.loadBundle(clientId),
     initialData: () => engine.peekBundle(clientId),
-    subscribed: useOnScreen(),
+    notifyOnChangeProps: useNotifyOnScreen(),
   });
 }
 

@@ -1,5 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {Pressable, View, useWindowDimensions} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
 import {Icon, type IconShape} from '../components/Icon';
@@ -12,10 +12,18 @@ interface TabProps {
   selected: boolean;
   /** Six labels fit a small phone only if each takes its own width, in a smaller size. */
   crowded: boolean;
-  onPress: () => void;
+  route: string;
+  navigation: BottomTabBarProps['navigation'];
 }
 
-function Tab({label, icon, selected, crowded, onPress}: TabProps): ReactNode {
+const Tab = memo(function Tab({
+  label,
+  icon,
+  selected,
+  crowded,
+  route,
+  navigation,
+}: TabProps): ReactNode {
   const scale = useSharedValue(1);
   const spring = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
   const narrow = useWindowDimensions().width < 385;
@@ -25,7 +33,7 @@ function Tab({label, icon, selected, crowded, onPress}: TabProps): ReactNode {
       role="tab"
       aria-label={label}
       aria-selected={selected}
-      onPress={onPress}
+      onPress={() => navigation.navigate(route)}
       onPressIn={() => scale.set(withSpring(0.88))}
       onPressOut={() => scale.set(withSpring(1))}
       className={`min-w-[44px] justify-center ${crowded ? 'grow' : 'flex-1'}`}>
@@ -45,7 +53,7 @@ function Tab({label, icon, selected, crowded, onPress}: TabProps): ReactNode {
       </Animated.View>
     </Pressable>
   );
-}
+});
 
 export function PillTabBar({
   state,
@@ -67,7 +75,8 @@ export function PillTabBar({
           icon={icons[route.name]}
           selected={index === state.index}
           crowded={state.routes.length > 5}
-          onPress={() => navigation.navigate(route.name)}
+          route={route.name}
+          navigation={navigation}
         />
       ))}
     </View>

@@ -9,6 +9,7 @@ import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useMe} from '../../hooks/me';
 import type {ScreenProps} from '../../navigation/routes';
+import {DeletionNotice} from '../settings/components/DeletionNotice';
 import {SyncChip} from '../sync/components/SyncChip';
 import {WaysIn} from '../welcome/components/WaysIn';
 import {Welcome} from '../welcome/components/Welcome';
@@ -28,6 +29,7 @@ export function StudentHomeScreen({navigation}: ScreenProps<'StudentHome'>): Rea
   if (!hasJoinedClass) {
     return (
       <Screen root title={t('welcome:title')} action={settings}>
+        <DeletionNotice />
         <Welcome name={displayName} />
       </Screen>
     );
@@ -51,6 +53,7 @@ export function StudentHomeScreen({navigation}: ScreenProps<'StudentHome'>): Rea
         </View>
         <Mark size={56} />
       </Card>
+      <DeletionNotice />
       <ClassList />
       <Card title={t('home.work')}>
         <WaysIn ways={['join', 'create']} />

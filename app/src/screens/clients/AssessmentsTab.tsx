@@ -49,6 +49,7 @@ export function AssessmentsTab({bundle}: {bundle: Bundle}): ReactNode {
           }>
           <PagedRows
             items={history}
+            inSight={4}
             renderRow={assessment => <AssessmentRow key={assessment.id} assessment={assessment} />}
           />
         </Card>

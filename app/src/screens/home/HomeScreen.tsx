@@ -11,6 +11,7 @@ import {useNavigate} from '../../navigation/useNavigate';
 import {NoClients} from '../clients/components/NoClients';
 import {RenewalsCard} from '../payments/components/RenewalsCard';
 import {TodayCard} from '../schedule/components/TodayCard';
+import {DeletionNotice} from '../settings/components/DeletionNotice';
 import {FetchProgress} from '../sync/components/FetchProgress';
 import {SyncChip} from '../sync/components/SyncChip';
 import {Greeting} from './components/Greeting';
@@ -23,6 +24,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen root wide title={t('common:tabs.home')} action={<SyncChip />}>
       <Greeting />
+      <DeletionNotice />
       <View className="flex-row gap-2.5">
         <Button
           className="shrink grow"

@@ -1,6 +1,6 @@
 import type {ReviewedFinding} from '@plumbline/core';
 import Plus from 'lucide-react-native/icons/plus';
-import {useDeferredValue, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -10,8 +10,6 @@ import {useNavigate} from '../../../navigation/useNavigate';
 import {FindingRow, type FindingPlace} from './FindingRow';
 
 const PAGE_SIZE = 10;
-/** As many as can be on screen when it opens. The rest follow a frame later. */
-const FIRST_ROWS = 4;
 
 interface Props extends FindingPlace {
   title: string;
@@ -25,7 +23,6 @@ interface Props extends FindingPlace {
 export function FindingList({title, findings, whenEmpty, addTo, ...place}: Props): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigate();
-  const drawn = useDeferredValue(Infinity, FIRST_ROWS);
   if (findings.length === 0 && !whenEmpty) return null;
   return (
     <Card
@@ -50,7 +47,8 @@ export function FindingList({title, findings, whenEmpty, addTo, ...place}: Props
         <Text colour="soft">{whenEmpty}</Text>
       ) : (
         <PagedRows
-          items={findings.slice(0, drawn)}
+          items={findings}
+          inSight={4}
           pageSize={PAGE_SIZE}
           renderRow={finding => <FindingRow key={finding.id} finding={finding} {...place} />}
         />

@@ -7,7 +7,7 @@ import {
   type Bundle,
 } from '@plumbline/core';
 import type {TFunction} from 'i18next';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
 import {Chip} from '../../../components/Chip';
@@ -64,7 +64,7 @@ function outcomeOf(bundle: Bundle, assessment: Assessment, t: TFunction): string
 }
 
 /** Leads with the client's name where one is given, and otherwise with the kind of assessment. */
-export function AssessmentRow({
+export const AssessmentRow = memo(function AssessmentRow({
   assessment,
   clientName,
 }: {
@@ -96,4 +96,4 @@ export function AssessmentRow({
       onPress={() => navigation.navigate('Summary', {clientId, assessmentId: id})}
     />
   );
-}
+});

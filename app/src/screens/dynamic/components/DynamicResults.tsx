@@ -3,6 +3,7 @@ import {
   dynamicTrialOf,
   markedMediaOf,
   seenDynamicChecks,
+  watchedDynamicChecks,
   type Bundle,
   type Subject,
 } from '@plumbline/core';
@@ -19,7 +20,7 @@ export function DynamicResults({subject}: {bundle: Bundle; subject: Subject}): R
   const {test, side} = dynamicTrialOf(subject.assessment);
   const clips = markedMediaOf(subject);
   const seen = seenDynamicChecks(subject.body.measurements);
-  const unseen = clips.length + seen.length > 0 ? t('notSeen') : undefined;
+  const watched = watchedDynamicChecks(clips, subject.body.measurements);
   return (
     <Card title={t(`tests.${test}`)} action={<Chip label={t(`common:sides.${side}`)} />}>
       <PictureGallery items={clips} side={side} />
@@ -28,7 +29,9 @@ export function DynamicResults({subject}: {bundle: Bundle; subject: Subject}): R
           <ReadingRow
             key={check}
             name={t(`checks.${check}.name`)}
-            figure={seen.includes(check) ? t('seen') : unseen}
+            figure={
+              watched.includes(check) ? t(seen.includes(check) ? 'seen' : 'notSeen') : undefined
+            }
             verdict={seen.includes(check) ? 'mild' : null}
           />
         ))}

@@ -1,5 +1,5 @@
 import {LIBRARY_EXERCISES, foldText, searchTerms, type Area, type Category} from '@plumbline/core';
-import {sortBy} from 'es-toolkit';
+import {once, sortBy} from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -37,8 +37,8 @@ export function ExerciseFinder({
         exercise => ({
           exercise,
           name: foldText(exercise.name),
-          rest: foldText(
-            [t(`common:regions.${exercise.targetRegion}`), ...exercise.steps].join(' '),
+          rest: once(() =>
+            foldText([t(`common:regions.${exercise.targetRegion}`), ...exercise.steps].join(' ')),
           ),
           archived: exercise.own?.archived ?? false,
         }),
@@ -52,7 +52,7 @@ export function ExerciseFinder({
       (withArchived || !archived) &&
       [exercise.targetRegion, 'all'].includes(region) &&
       [exercise.category, 'all'].includes(category) &&
-      terms.every(term => name.includes(term) || rest.includes(term)),
+      terms.every(term => name.includes(term) || rest().includes(term)),
   );
   const shown = sortBy(matching, [
     ({archived}) => Number(archived),
