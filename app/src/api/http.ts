@@ -3,7 +3,7 @@ import axios, {type AxiosAdapter} from 'axios';
 import type {z} from 'zod';
 import {ApiFailure} from './failure';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface Call {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -15,7 +15,7 @@ export interface Preferences {
   remembered: Record<string, unknown>;
 }
 
-export const DEFAULT_PREFERENCES: Preferences = {
+const DEFAULT_PREFERENCES: Preferences = {
   units: 'metric',
   language: null,
   appearance: 'system',

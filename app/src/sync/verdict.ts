@@ -14,7 +14,7 @@ export function finalRefusalOf(error: unknown): ErrorBody | null {
   return error.refusal;
 }
 
-/** The server was reached and erred, or the call timed out. */
+/** A timeout, or an error from the server itself. */
 export function isServerTrouble(error: unknown): boolean {
   return error instanceof ApiFailure && (error.kind === 'timeout' || error.status >= 500);
 }

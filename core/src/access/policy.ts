@@ -35,7 +35,7 @@ export function trainsClient(actor: Actor, client: ClientHolder): boolean {
   );
 }
 
-export function overseesClient(actor: Actor, client: ClientHolder): boolean {
+function overseesClient(actor: Actor, client: ClientHolder): boolean {
   return belongsTo(actor, 'admin') && actor.facilityId === client.facilityId;
 }
 

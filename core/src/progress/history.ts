@@ -24,13 +24,16 @@ function dated(measurement: Measurement, assessment: Assessment): DatedMeasureme
   };
 }
 
-/**
- * Oldest first. The rules are run afresh, since a draft holds neither norms nor the figures that
- * come from landmarks.
- */
+/** Until it is analysed, an assessment holds neither norms nor the figures that come from landmarks. */
+function gradedMeasurements(bundle: Bundle, assessment: Assessment): Measurement[] {
+  const subject = subjectOf(bundle, assessment);
+  return (assessment.status === 'draft' ? analyse(subject) : subject.body).measurements;
+}
+
+/** Oldest first. */
 export function datedMeasurements(bundle: Bundle, assessments: Assessment[]): DatedMeasurement[] {
   return oldestFirst(assessments).flatMap(assessment =>
-    analyse(subjectOf(bundle, assessment)).measurements.map(figure => dated(figure, assessment)),
+    gradedMeasurements(bundle, assessment).map(figure => dated(figure, assessment)),
   );
 }
 

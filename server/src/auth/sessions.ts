@@ -72,7 +72,7 @@ function holdsToken(db: Queryable, hash: string): ReturnType<typeof inArray> {
 }
 
 /**
- * A refresh token stays good until one of its successors is used, so a phone that never received
+ * A refresh token is retired only when a newer one is presented, so a phone that never received
  * an answer can ask again. A retired token means that two parties hold the session, and ends it.
  */
 export async function refreshSession(services: Services, refreshToken: string): Promise<TokenPair> {

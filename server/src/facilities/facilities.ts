@@ -102,11 +102,11 @@ export function redeemInvite(
   code: string,
 ): Promise<void> {
   return db.transaction(async tx => {
-    const [invite] = await tx
-      .delete(invites)
-      .where(and(eq(invites.code, code), gt(invites.expiresAt, toInstant(clock.now()))))
-      .returning();
-    if (!invite) throw new Refusal('wrong_code', {code: 'wrong_code'});
-    await join(tx, profileId, invite.facilityId, invite.role);
+    const isLive = and(eq(invites.code, code), gt(invites.expiresAt, toInstant(clock.now())));
+    const [invite] = await tx.select().from(invites).where(isLive);
+    // The facility is locked before its invite, in the same order as when a facility is removed.
+    if (invite) await join(tx, profileId, invite.facilityId, invite.role);
+    const {rowCount: usedUp} = await tx.delete(invites).where(isLive);
+    if (!invite || !usedUp) throw new Refusal('wrong_code', {code: 'wrong_code'});
   });
 }

@@ -12,7 +12,7 @@ export function refusalFor(error: FastifyError | Refusal): Refusal {
   return new Refusal('server_error');
 }
 
-/** Every failure gets our error body: phones believe a refusal only when it has one. */
+/** Every failure gets our error body: without it, a phone takes a refusal for a passing fault. */
 export function answerError(
   error: FastifyError | Refusal,
   request: FastifyRequest,

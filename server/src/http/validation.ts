@@ -3,7 +3,7 @@ import type {z} from 'zod';
 import type {Api} from '../services';
 
 export const MAX_BODY_BYTES = 256 * 1024;
-export const MAX_BODY_DEPTH = 8;
+const MAX_BODY_DEPTH = 8;
 
 function nestsPast(value: unknown, depth: number): boolean {
   if (typeof value !== 'object' || value === null || ArrayBuffer.isView(value)) return false;

@@ -21,53 +21,39 @@ export const BODY_PARTS = Object.keys(assessmentBodySchema.shape) as (keyof Asse
 // PostgreSQL builds each bundle's JSON in one statement. One statement is one snapshot, so the
 // records always match their revision. The text below is made from our own schemas, never from input.
 
-function objectSql(members: [name: string, valueSql: string][]): string {
-  return `json_build_object(${members.map(([name, value]) => `'${name}', ${value}`).join(', ')})`;
-}
-
-function recordSql(table: Table, schema: z.ZodObject): string {
+/** A record's fields, named as in core. Rows turn into JSON about twice as fast as built objects do. */
+function fieldsSql(table: Table, schema: z.ZodObject): string {
   const columns = getTableColumns(table);
-  return objectSql(
-    Object.keys(schema.shape).map(field => {
-      const column = `${getTableName(table)}."${snakeCase(field)}"`;
-      const isInstant = columns[field]?.getSQLType().startsWith('timestamp');
-      return [
-        field,
-        isInstant
-          ? `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-          : column,
-      ];
-    }),
-  );
+  const fields = Object.keys(schema.shape).map(field => {
+    const column = `${getTableName(table)}."${snakeCase(field)}"`;
+    const isInstant = columns[field]?.getSQLType().startsWith('timestamp');
+    return `${isInstant ? `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')` : column} as "${field}"`;
+  });
+  return fields.join(', ');
 }
 
-function listSql(table: Table, schema: z.ZodObject, belongs: string): string {
+/** A name and its list, as arguments for `json_build_object`. */
+function listSql(name: keyof typeof tables, schema: z.ZodObject, belongs: string): string {
   const order = 'key' in schema.shape ? 'key' : 'id';
-  return `(select coalesce(json_agg(${recordSql(table, schema)} order by ${order}::text collate "C"), '[]') from ${getTableName(table)} where ${belongs})`;
+  const rows = `select ${fieldsSql(tables[name], schema)} from ${getTableName(tables[name])} where ${belongs}`;
+  return `'${name}', (select coalesce(json_agg(item order by ${order}::text collate "C"), '[]') from (${rows}) item)`;
 }
 
-const BODY_SQL = objectSql(
-  BODY_PARTS.map(part => [
-    part,
-    listSql(
-      tables[part],
-      assessmentBodySchema.shape[part].element,
-      'assessment_id = assessments.id',
-    ),
-  ]),
-);
-
-const LISTS_SQL = CHILD_RESOURCES.map(
-  name => `'${name}', ${listSql(tables[name], RESOURCES[name].record, 'client_id = clients.id')}`,
+const BODY_SQL = BODY_PARTS.map(part =>
+  listSql(part, assessmentBodySchema.shape[part].element, 'assessment_id = assessments.id'),
+).join(', ');
+const LISTS_SQL = CHILD_RESOURCES.map(name =>
+  listSql(name, RESOURCES[name].record, 'client_id = clients.id'),
 ).join(', ');
 
 const bundleJson = sql<string>`json_build_object(
   'revision', clients.revision,
-  'client', ${sql.raw(recordSql(clients, RESOURCES.clients.record))},
+  'client', (select to_json(client) from (select ${sql.raw(fieldsSql(clients, RESOURCES.clients.record))}) client),
   'suggestion', clients.suggestion,
   ${sql.raw(LISTS_SQL)},
   'bodies', (
-    select coalesce(json_object_agg(assessments.id, ${sql.raw(BODY_SQL)}), '{}') from assessments
+    select coalesce(json_object_agg(assessments.id, json_build_object(${sql.raw(BODY_SQL)})), '{}')
+    from assessments
     where client_id = clients.id and coalesce(id = any(${sql.placeholder('bodyIds')}::uuid[]), true)
   ))::text`;
 

@@ -18,7 +18,7 @@ export function rowsAsTable(table: Table, rows: Record<string, unknown>[]): SQL 
   return sql`json_populate_recordset(null::${table}, ${json})`;
 }
 
-export async function insertRows(
+async function insertRows(
   db: Queryable,
   table: Table,
   rows: Record<string, unknown>[],

@@ -8,6 +8,7 @@ import {
 import {range} from 'es-toolkit';
 import type {DocumentFile} from '../../native/documents/parts';
 import {itemWords, programSizeWords} from '../../screens/program/exerciseWords';
+import {heldWords} from '../../screens/program/heldWords';
 import {printLetter, type PrintJob} from '../letter';
 import {TYPE, notice, section} from '../parts';
 import {text} from '../pdf/boxes';
@@ -32,9 +33,7 @@ export function printHandout(job: PrintJob, items: ProgramItem[]): Promise<Docum
         note: item.note && t('reports:handout.note', {note: item.note}),
       })),
   }));
-  const held = [...precautionsFor(clientFindings(bundle).current).held]
-    .map(region => t(`common:regions.${region}`))
-    .join(', ');
+  const held = heldWords(precautionsFor(clientFindings(bundle).current).held, t);
 
   return printLetter(job, {
     title: t('reports:handout.title'),
@@ -43,9 +42,7 @@ export function printHandout(job: PrintJob, items: ProgramItem[]): Promise<Docum
     trainerId: bundle.client.trainerId,
     content: groups,
     body: () => [
-      ...(held
-        ? [notice({label: t('reports:handout.held', {regions: held}), tone: 'severe'})]
-        : []),
+      ...(held.regions ? [notice({label: t('reports:handout.held', held), tone: 'severe'})] : []),
       text(`${t('program:detail.safety')} ${t('reports:handout.tick')}`, TYPE.caption),
       ...groups.flatMap(({title, exercises}) =>
         section(

@@ -15,6 +15,7 @@ import {ItemSheet} from './components/ItemSheet';
 import {OffersCard} from './components/OffersCard';
 import {ProgramGroups} from './components/ProgramGroups';
 import {ProgramHeading} from './components/ProgramHeading';
+import {heldWords} from './heldWords';
 import {useProgramDraft} from './useProgramDraft';
 
 export function ProgramTab({bundle}: {bundle: Bundle}): ReactNode {
@@ -64,7 +65,7 @@ export function ProgramTab({bundle}: {bundle: Bundle}): ReactNode {
         <EmptyState
           icon={Dumbbell}
           title={t('empty.title')}
-          message={t(`empty.${mayEdit ? emptyReason : 'readOnly'}`)}
+          message={t(`empty.${mayEdit ? emptyReason : 'readOnly'}`, heldWords(precautions.held, t))}
           action={
             mayEdit ? {label: t('empty.action'), onPress: () => setAddingTo('all')} : undefined
           }

@@ -1,4 +1,5 @@
 import {
+  holdsEveryArea,
   bodyOf,
   findOrRefuse,
   mayEditAssessment,
@@ -100,6 +101,7 @@ export function Referrals({
         </Rows>
         <Text variant="caption" colour={tone}>
           {t(isQuestion ? 'special:advice.unanswered' : 'referral.held', {
+            context: holdsEveryArea(finding) ? 'all' : undefined,
             region: t(`common:regions.${finding.region}`),
           })}
         </Text>

@@ -7,7 +7,7 @@ import {Notice} from '../../../components/States';
 import {useCharts, useDeletedCharts} from '../../../hooks/clients';
 import {useNavigate} from '../../../navigation/useNavigate';
 
-/** Warns of another client with the same name and birth date. Two such people do exist, so it forbids nothing. */
+/** Warns when a client already has this name and birthday. Two such people do exist, so it forbids nothing. */
 export function NamesakeNotice(typed: Pick<Client, 'id' | 'name' | 'birthDate'>): ReactNode {
   const {t} = useTranslation('media');
   const navigation = useNavigate();

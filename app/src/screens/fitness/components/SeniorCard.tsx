@@ -10,7 +10,7 @@ import {Text} from '../../../components/Text';
 import {useVoice} from '../../../hooks/useVoice';
 import {scoreWords} from '../scoreWords';
 
-/** The fall-risk note and the independence standard. Draws nothing where no test has either. */
+/** Flags for falling and for independence. Draws nothing where no test has either. */
 export function SeniorCard({results}: {results: FitnessResult[]}): ReactNode {
   const voice = useVoice();
   const {t} = voice;

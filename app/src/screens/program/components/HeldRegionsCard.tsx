@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
 import {Row, Rows} from '../../../components/Row';
 import {useNavigate} from '../../../navigation/useNavigate';
+import {heldWords} from '../heldWords';
 
 export function HeldRegionsCard({
   clientId,
@@ -13,15 +14,15 @@ export function HeldRegionsCard({
   const {t} = useTranslation('program');
   const navigation = useNavigate();
   if (held.size === 0) return null;
-  const regions = [...held].map(region => t(`common:regions.${region}`)).join(', ');
+  const words = heldWords(held, t);
   return (
     <Card>
       <Rows>
         <Row
           destructive
           icon={CircleAlert}
-          title={t('held.title', {regions})}
-          detail={t('held.cure')}
+          title={t('held.title', words)}
+          detail={t('held.cure', words)}
           onPress={() => navigation.navigate('ClientDetail', {clientId, screen: 'Findings'})}
         />
       </Rows>
