@@ -4,6 +4,7 @@ import {useEffect, useState, type ReactNode} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import {DockShieldHost} from './components/DoubleTapGuard';
 import {ToastHost, showFailure} from './components/toast';
 import {i18next, systemLanguage} from './i18n/i18n';
 import {DeviceContext, type Device} from './native/device';
@@ -41,7 +42,9 @@ export function App({device, apiUrl}: {device: Device; apiUrl: string}): ReactNo
           <Provider store={store}>
             <GateContext value={gate}>
               <Themed>
-                <SessionRoot fontsReady={fontsLoaded || fontError !== null} />
+                <DockShieldHost>
+                  <SessionRoot fontsReady={fontsLoaded || fontError !== null} />
+                </DockShieldHost>
                 <ToastHost />
               </Themed>
             </GateContext>

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {createContext, use, type ReactNode} from 'react';
 import {ActivityIndicator, Pressable} from 'react-native';
 import {useTheme} from '../themes/Theme';
 import {Icon, type IconShape} from './Icon';
@@ -18,6 +18,9 @@ const VARIANTS = {
 
 /** A handler may be async; it shows its own failures. */
 export type PressHandler = () => unknown;
+
+/** Tells a container that one of its buttons was pressed. */
+export const ButtonPressed = createContext((): void => undefined);
 
 export interface ButtonProps {
   label: string;
@@ -44,6 +47,7 @@ export function Button({
   className = '',
 }: ButtonProps): ReactNode {
   const {colours} = useTheme();
+  const tellPressed = use(ButtonPressed);
   const {box, ink} = VARIANTS[variant];
   return (
     <Pressable
@@ -51,7 +55,10 @@ export function Button({
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => void onPress()}
+      onPress={() => {
+        tellPressed();
+        onPress();
+      }}
       className={`flex-row items-center justify-center gap-2 active:opacity-70 ${box} ${disabled ? 'opacity-50' : ''} ${className}`}>
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[ink]} />

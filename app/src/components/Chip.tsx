@@ -47,10 +47,10 @@ export function ChoiceChip({
       aria-label={label}
       aria-checked={selected}
       onPress={() => void onPress()}
-      className="min-h-[44px] min-w-[44px] justify-center active:opacity-70">
+      className="min-h-[44px] min-w-[44px] max-w-full justify-center active:opacity-70">
       <View
         className={`items-center rounded-full px-3.5 py-2 ${selected ? 'bg-accent' : 'bg-well'}`}>
-        <Text variant="label" colour={selected ? 'onAccent' : 'soft'}>
+        <Text variant="label" numberOfLines={1} colour={selected ? 'onAccent' : 'soft'}>
           {label}
         </Text>
       </View>

@@ -1,6 +1,7 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {TapShield} from './DoubleTapGuard';
 import {ThemedModal} from './ThemedModal';
 
 export interface OverlayProps extends PropsWithChildren {
@@ -30,6 +31,7 @@ export function Overlay({
           {children}
         </View>
       </KeyboardAvoidingView>
+      <TapShield className="inset-0" />
     </ThemedModal>
   );
 }

@@ -39,7 +39,10 @@ export function Row({
     <>
       {icon ? <IconBadge shape={icon} tone={destructive ? 'severe' : 'accent'} /> : leading}
       <View className="flex-1">
-        <Text variant="strong" colour={destructive ? 'severe' : 'ink'} numberOfLines={lines}>
+        <Text
+          variant="strong"
+          colour={destructive ? 'severe' : 'ink'}
+          numberOfLines={lines ?? (onPress && 3)}>
           {title}
         </Text>
         {detail ? (

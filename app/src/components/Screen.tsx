@@ -8,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../themes/Theme';
 import {Backdrop} from './Backdrop';
 import {IconButton} from './Button';
+import {Dock} from './Dock';
 import {Text} from './Text';
 
 /** The pill's height, its gap to the inset, and a gap above it. */
@@ -88,13 +89,7 @@ export function Screen({
         ) : (
           <View className={`${column} flex-1 gap-2.5`}>{children}</View>
         )}
-        {dock ? (
-          <View
-            className="w-full max-w-[640px] flex-row gap-2.5 self-center rounded-t-[26px] border-x border-t border-line bg-card px-3 pt-3"
-            style={{paddingBottom: clearance}}>
-            {dock}
-          </View>
-        ) : null}
+        {dock ? <Dock clearance={clearance}>{dock}</Dock> : null}
       </KeyboardAvoidingView>
     </Backdrop>
   );

@@ -3,20 +3,35 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, Pressable, View, useWindowDimensions} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {initialWindowMetrics} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig, type ToastConfigParams} from 'react-native-toast-message';
 import {describeFailure} from '../lib/describeFailure';
 import type {PressHandler} from './Button';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
-const HEADER_BUTTON_ROOM = 62;
+/** Clears the tab bar, and a dock of one row. */
+const LOWEST_OFFSET = 80 + (initialWindowMetrics?.insets.bottom ?? 0);
+const GAP = 8;
+
+const dockHeights = new Set<() => number>();
+
+/** Until the returned function is called. */
+export function keepToastsAbove(height: () => number): () => void {
+  dockHeights.add(height);
+  return () => void dockHeights.delete(height);
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}
 
 function show(type: 'success' | 'error', text: string, undo?: PressHandler): void {
   Toast.show({
     type,
     text1: text,
     props: {undo},
+    bottomOffset: Math.max(LOWEST_OFFSET, ...[...dockHeights].map(height => height())) + GAP,
     visibilityTime: undo || type === 'error' ? 6000 : 2200,
   });
   AccessibilityInfo.announceForAccessibility(text);
@@ -42,7 +57,7 @@ function ToastCard({
   isVisible,
 }: ToastConfigParams<{undo?: PressHandler}>): ReactNode {
   const {t} = useTranslation();
-  const width = Math.min(useWindowDimensions().width, 640) - 2 * HEADER_BUTTON_ROOM;
+  const width = Math.min(useWindowDimensions().width, 640) - 48;
   const {undo} = props;
   const failed = type === 'error';
   if (!isVisible) return null;
@@ -63,7 +78,7 @@ function ToastCard({
           role="button"
           className="min-h-[44px] min-w-[44px] items-center justify-center active:opacity-70"
           onPress={() => {
-            Toast.hide();
+            hideToast();
             undo();
           }}>
           <Text variant="strong" colour="card" className="underline">
@@ -78,7 +93,6 @@ function ToastCard({
 const renderCard: ToastConfig[string] = params => <ToastCard {...params} />;
 const CONFIG: ToastConfig = {success: renderCard, error: renderCard};
 
-/** Toasts lie over the title, between the header's buttons, where they cover no control. */
 export function ToastHost(): ReactNode {
-  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 7} />;
+  return <Toast config={CONFIG} position="bottom" />;
 }

@@ -5,6 +5,7 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 import {refusalOf} from '../api/failure';
+import {showProblem} from '../components/toast';
 import {describeFailure} from '../lib/describeFailure';
 
 export interface BoundField<V> {
@@ -72,8 +73,11 @@ export function useForm<Values extends object, Valid>({
   const submit = (): void => {
     if (formik.isSubmitting) return;
     const problems = check(formik.values).problems ?? {};
-    // Focus scrolls the first problem into view.
-    inputs.current[Object.keys(formik.values).find(name => name in problems) ?? '']?.focus();
+    const firstWrong = Object.keys(formik.values).find(name => name in problems);
+    const input = inputs.current[firstWrong ?? ''];
+    // Focus scrolls a text field into view. Any other control may be off screen.
+    if (input) input.focus();
+    else if (firstWrong) showProblem(t('problems.somewhere'));
     void formik.submitForm();
   };
 
