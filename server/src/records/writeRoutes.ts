@@ -162,12 +162,23 @@ export function recordWriteRoutes(api: Api, services: Services): void {
     },
     async request => {
       const {id} = request.params;
-      const {clientId} = await commit(request, 'assessments', id, {
+      const caller = staffOf(request);
+      const clientId = await clientIdOf(services.db, 'assessments', id);
+      const change: Change = {
         op: 'analyse',
         assessmentId: id,
         measurements: request.body?.measurements ?? [],
+      };
+      const analysed = await commitWrite(services, {
+        caller,
+        clientId,
+        change,
+        headers: request.headers,
       });
-      return analysedViewOf(await readBundleAs(services.db, staffOf(request), clientId, [id]), id);
+      return analysedViewOf(
+        analysed ?? (await readBundleAs(services.db, caller, clientId, [id])),
+        id,
+      );
     },
   );
 }

@@ -7,6 +7,7 @@ import {
   stampFor,
   targetOf,
   toInstant,
+  type Bundle,
   type Change,
   type MediaItem,
   type WriteHeaders,
@@ -64,12 +65,12 @@ async function requireActiveTrainer(
   if (!found) throw new Refusal('invalid', {trainerId: 'invalid'});
 }
 
-/** Returns the media items that the write removed. */
+/** Null for a write that had already taken effect. */
 async function applyOnce(
   tx: Transaction,
   {clock}: Services,
   {caller, clientId, change, headers}: WriteRequest,
-): Promise<MediaItem[]> {
+): Promise<{bundle: Bundle; removedMedia: MediaItem[]} | null> {
   const writeId = headers[WRITE_HEADERS.writeId] ?? randomUUID();
   const {timeZone} = caller.facility;
   const claim = {
@@ -82,7 +83,7 @@ async function applyOnce(
     // A repeat passes even after a hand-over or a purge, but never for another facility's client.
     const isForeign = and(eq(clients.id, clientId), ne(clients.facilityId, caller.facilityId));
     if (await tx.$count(clients, isForeign)) throw new Refusal('not_found');
-    return [];
+    return null;
   }
 
   const before = (await lockClients(tx, [clientId]))
@@ -113,7 +114,7 @@ async function applyOnce(
       .values({recordId, clientId, ...marks})
       .onConflictDoUpdate({target: [recordMarks.recordId, recordMarks.clientId], set: marks});
   }
-  return differenceBy(before?.media ?? [], bundle.media, ({id}) => id);
+  return {bundle, removedMedia: differenceBy(before?.media ?? [], bundle.media, ({id}) => id)};
 }
 
 // Outside the write's transaction, so that one trainer's writes do not queue on their profile row.
@@ -129,13 +130,18 @@ async function noteActivity({db, clock}: Services, profileId: string): Promise<v
     .where(and(eq(profiles.id, profileId), isStale));
 }
 
-/** The one path for every write to a client or to a record under them. */
-export async function commitWrite(services: Services, request: WriteRequest): Promise<void> {
-  const removedMedia = await services.db.transaction(tx => applyOnce(tx, services, request));
+/** The one path for every write to a client or to a record under them. Returns the result, unless it was a repeat. */
+export async function commitWrite(
+  services: Services,
+  request: WriteRequest,
+): Promise<Bundle | undefined> {
+  const {bundle, removedMedia = []} =
+    (await services.db.transaction(tx => applyOnce(tx, services, request))) ?? {};
   await Promise.all([
     noteActivity(services, request.caller.id),
     ...removedMedia
       .filter(({uploaded}) => uploaded)
       .map(({storagePath}) => services.media.remove(storagePath)),
   ]);
+  return bundle;
 }

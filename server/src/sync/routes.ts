@@ -43,21 +43,28 @@ export function syncRoutes(api: Api, {db, clock}: Services): void {
     .orderBy(clients.id)
     .prepare('list_revisions');
 
+  const listBooked = db
+    .select({clientId: bookings.clientId})
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.trainerId, sql.placeholder('trainerId')),
+        between(bookings.start, sql.placeholder('from'), sql.placeholder('to')),
+      ),
+    )
+    .prepare('list_booked');
+
   /** Phones fetch in the order listed, so a first sync brings today's clients in its first batch. */
   async function bookedSoonFirst<T extends {id: string}>(
     trainerId: string,
     listed: T[],
   ): Promise<T[]> {
     const now = clock.now();
-    const booked = await db
-      .select({clientId: bookings.clientId})
-      .from(bookings)
-      .where(
-        and(
-          eq(bookings.trainerId, trainerId),
-          between(bookings.start, toInstant(now - DAY_MS), toInstant(now + DAY_MS)),
-        ),
-      );
+    const booked = await listBooked.execute({
+      trainerId,
+      from: toInstant(now - DAY_MS),
+      to: toInstant(now + DAY_MS),
+    });
     const bookedIds = new Set(booked.map(({clientId}) => clientId));
     return partition(listed, ({id}) => bookedIds.has(id)).flat();
   }
