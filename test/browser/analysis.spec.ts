@@ -118,6 +118,14 @@ test('a referral holds its region until the trainer who takes the client over re
   await trainer.put(`/assessments/${id}/special-tests/knee.mcmurray.L`, positive);
   await trainer.post(`/assessments/${id}/analyse`, {});
 
+  const onlooker = await openApp(admin);
+  await onlooker.tab('More');
+  await onlooker.open('All clients');
+  await onlooker.open('Min-jun Park');
+  await expect(onlooker.text('Trainer: Marcus Oyelaran')).toBeVisible();
+  await onlooker.open('Special tests');
+  await expect(onlooker.text('Clearance before exercise')).toBeVisible();
+
   const authors = await openApp(trainer);
   await authors.open('Special tests');
   await mark(authors, 'Does the knee lock, swell or give way?', 'Yes');
@@ -174,4 +182,31 @@ test('dating an assessment back resolves its finding on the Findings tab, and de
     .poll(async () => (await admin.bundle(clientId)).assessments)
     .toMatchObject([{date: '2025-11-03'}]);
   await expect(phone.row(STIFF_SHOULDER)).toBeHidden();
+});
+
+test('an empty assessment cannot be sent, and deleting a client closes their unsaved program', async ({
+  openApp,
+  admin,
+  clientId,
+}) => {
+  await admin.add('/assessments', {clientId, type: 'special'});
+  await addRom(admin, clientId, {'shoulder.flexion.R': 120});
+  const phone = await openApp(admin);
+  await phone.openClient('Min-jun Park');
+  await phone.open('Special tests');
+  await expect(phone.text(/^Nothing to send yet/)).toBeVisible();
+  await expect(phone.button('Send to analysis')).toBeDisabled();
+  await expect(phone.text('findings')).toBeHidden();
+  await phone.tap('Back');
+
+  await phone.open('Range of motion');
+  await phone.tap('Send to analysis');
+  await phone.tap('Open program');
+  await phone.open('Options for');
+  await phone.open('Remove');
+  await phone.tab('Assessments');
+  await phone.open('Profile');
+  await phone.open('Delete client');
+  await phone.tap('Delete');
+  await expect(phone.text('No clients yet – add your first')).toBeVisible();
 });

@@ -13,6 +13,8 @@ async function submitByHand(phone, angle) {
   await phone.tap('Enter by hand');
   await phone.fill('Angle', angle);
   await phone.tap('Save');
+  await expect(phone.text('Not submitted')).toBeVisible();
+  await expect(phone.text('Last visit')).toBeHidden();
   await phone.tap('Submit');
 }
 

@@ -33,7 +33,7 @@ test('check 6: 8 chair stands at 70 is below normal for a man, a woman and sex "
   await phone.fill('30-s chair stand', '11');
   await expect(phone.text('Not graded')).toBeVisible();
   await phone.choose("Men's table");
-  await expect(phone.text('Normal 12–17 · Normal needs 12 stands')).toBeVisible();
+  await expect(phone.text('Normal 12–17 · 1 stand more for Normal')).toBeVisible();
   await phone.tap('Review results');
   await expect(phone.text('30-s chair stand below normal')).toBeVisible();
   await expect(phone.text(/about the 20th percentile/)).toBeVisible();

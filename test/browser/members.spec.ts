@@ -180,6 +180,31 @@ test('an injury is followed to its recovery; the client is exported, deleted and
   await expect.poll(statusOf(colleaguesClient)).toBe('active');
 });
 
+test('a walk-in under 18 is added from the search and booked for the chosen hour', async ({
+  openApp,
+  admin,
+}) => {
+  await admin.addClient();
+  const phone = await openApp(admin);
+  await phone.tab('Schedule');
+  await phone.tap('Book 09:00');
+  await phone.fill('Search name, phone or notes', 'Ana Lima');
+  await phone.tap('New client');
+  await expect(phone.field('Name')).toHaveValue('Ana Lima');
+  await phone.fill('Birth date', addDays(dayIn(Date.now(), 'UTC'), -5000));
+  await phone.tap('Save');
+  // The guardian and the consent, together.
+  await expect(phone.text('This is required')).toHaveCount(2);
+  await phone.fill(/^Guardian/, 'Rosa Lima');
+  await phone.tick('Consent given');
+  await phone.tap('Save');
+  await expect(phone.text('Saved')).toBeVisible();
+  await expect(phone.field('Time')).toHaveValue('09:00');
+  await phone.tap('Save');
+  await expect(phone.text(/^Booked for \w{3} \d+ \w{3}, 09:00$/)).toBeVisible();
+  await expect(phone.button('Ana Lima, 09:00–09:50, Booked')).toBeVisible();
+});
+
 test('a client list is imported after its preview, and a second time adds nobody', async ({
   openApp,
   server,

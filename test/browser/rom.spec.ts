@@ -105,6 +105,16 @@ test('check 4: with no sensor, left 170° and right 150° by hand give one asymm
     {key: 'shoulder.flexion.L', value: 170, source: 'manual', mode: 'active'},
     {key: 'shoulder.flexion.R', value: 150},
   ]);
+
+  await phone.tap('Left side');
+  await expect(phone.text('Min-jun Park')).toBeVisible();
+  await expect(phone.text('Left knee extension')).toBeVisible();
+  await enter('2');
+  await expect(phone.button('Undo')).toBeVisible();
+  await phone.tap('Review results');
+  await phone.button('Send to analysis').waitFor();
+  // Counted once, since waiting would outlast the toast.
+  expect(await phone.button('Undo').count()).toBe(0);
 });
 
 test('a set moves on by taps and hands-free, and a doubt or a full disk loses nothing', async ({

@@ -12,6 +12,13 @@ test('check 1: a new trainer signs up, creates a facility and sees "No clients y
   await phone.tap('Sign up');
   await phone.open('Create facility');
   await phone.fill('Facility name', 'Hillside Rehab');
+  await phone.fill('Time zone', 'Seoul');
+  await phone.fill('Currency', 'won');
+  await phone.tap('Create facility');
+  await expect(phone.text(/^Enter a region and a city, such as Asia\/Seoul/)).toBeVisible();
+  await expect(phone.text(/^Enter a currency code, such as KRW/)).toBeVisible();
+  await phone.fill('Time zone', 'Asia/Seoul');
+  await phone.fill('Currency', 'krw');
   await phone.tap('Create facility');
 
   await expect(phone.text('No clients yet')).toBeVisible();

@@ -112,14 +112,14 @@ const ACCENT_SETS: Record<Accent, Record<Scheme, AccentColours & {gradient: Grad
       accent: '#B93A26',
       onAccent: '#FFFFFF',
       tint: '#FFE9E3',
-      second: '#F5A623',
+      second: '#B45FC9',
       gradient: ['#FFE3BD', '#FFBBA8', '#FFE9DE', '#F8DCDA'],
     },
     dark: {
       accent: '#FF9E88',
       onAccent: '#3F1007',
       tint: '#49302C',
-      second: '#F5A623',
+      second: '#B45FC9',
       gradient: ['#82461A', '#7C2D2D', '#1E1919', '#251C1B'],
     },
   },
@@ -131,6 +131,7 @@ export type Colours = (typeof NEUTRALS)['light'] & AccentColours;
 export type ColourName = keyof Colours;
 
 export interface Theme {
+  accent: Accent;
   scheme: Scheme;
   colours: Colours;
   gradient: Gradient;
@@ -138,5 +139,5 @@ export interface Theme {
 
 export function themeOf(accent: Accent, scheme: Scheme): Theme {
   const {gradient, ...accentColours} = ACCENT_SETS[accent][scheme];
-  return {scheme, gradient, colours: {...NEUTRALS[scheme], ...accentColours}};
+  return {accent, scheme, gradient, colours: {...NEUTRALS[scheme], ...accentColours}};
 }

@@ -6,6 +6,7 @@ import {
   attendanceTally,
   bookingsOverlap,
   laterInSeries,
+  nextUsualStart,
   startAfterMove,
   weekOf,
   weeklyStarts,
@@ -90,4 +91,14 @@ test('the attendance rate leaves out cancelled and open bookings', () => {
     75,
   );
   expect(tally('booked', 'cancelled').percent).toBeNull();
+});
+
+test.each([
+  ['00:05', '2027-01-07', '07:00'],
+  ['09:40', '2027-01-07', '10:00'],
+  ['20:59', '2027-01-07', '21:00'],
+  ['21:00', '2027-01-08', '07:00'],
+  ['23:30', '2027-01-08', '07:00'],
+])('at %s a new booking is offered for %s at %s', (now, day, time) => {
+  expect(nextUsualStart(Date.parse(`2027-01-07T${now}+09:00`), 'Asia/Seoul')).toEqual({day, time});
 });

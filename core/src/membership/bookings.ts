@@ -4,6 +4,7 @@ import {
   dayIn,
   daysBetween,
   instantAt,
+  timeIn,
   toInstant,
   type Day,
   type Instant,
@@ -19,6 +20,18 @@ export type BookingSlot = Pick<Booking, 'start' | 'durationMin'>;
 export interface WallTime {
   day: Day;
   time: string;
+}
+
+const HOUR_MS = 3_600_000;
+const USUAL_STARTS = {first: '07:00', last: '21:00'};
+
+/** The next full hour at which a session usually starts. */
+export function nextUsualStart(now: number, timeZone: string): WallTime {
+  const day = dayIn(now + HOUR_MS, timeZone);
+  const time = `${timeIn(now + HOUR_MS, timeZone).slice(0, 2)}:00`;
+  const {first, last} = USUAL_STARTS;
+  if (time > last) return {day: addDays(day, 1), time: first};
+  return {day, time: time < first ? first : time};
 }
 
 export function bookingEnd({start, durationMin}: BookingSlot): Instant {

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {personKeyOf, searchTerms, searchTextOf} from './search';
+import {nameInQuery, personKeyOf, searchTerms, searchTextOf} from './search';
 
 const TOMAS = {
   name: "Tomás O'Neil-Søren",
@@ -29,6 +29,26 @@ test.each([
 
 test.each(['thomas', 'tomas knee', '5551', '%', '김영'])('%j does not', query => {
   expect(finds(query)).toBe(false);
+});
+
+test.each([
+  ['ㄱㅅㅈ', true],
+  ['ㄳㅈ', true],
+  ['ㅅㅈ', true],
+  ['ㄱㅈ', false],
+  ['ㅈㅅㄱ', false],
+])('the initial consonants %s find 김순자: %s', (query, found) => {
+  const text = searchTextOf({name: '김순자', phone: null, chartNotes: ''});
+  expect(searchTerms(query).every(term => text.includes(term))).toBe(found);
+});
+
+test('only a search for a name becomes the name of a new client', () => {
+  expect([' Ana Lima ', '김순자', 'ㄱㅅㅈ', '010 5550'].map(nameInQuery)).toEqual([
+    'Ana Lima',
+    '김순자',
+    '',
+    '',
+  ]);
 });
 
 test('one person is the same name, however spelt, with the same birth date', () => {

@@ -1,6 +1,6 @@
 import {compact, minBy, sortBy, uniq, uniqBy} from 'es-toolkit';
 import {clientFindings, painfulRegions} from '../analysis/clientFindings';
-import {severityRank} from '../analysis/reviewedFindings';
+import {severityRank, type ReviewedFinding} from '../analysis/reviewedFindings';
 import {ageOn, type Day} from '../calendar';
 import {suggestedBattery} from '../fitness/batteries';
 import {
@@ -90,8 +90,11 @@ function chosenFamilies(candidates: Candidate[]): string[] {
 }
 
 /** One program for all of a client's current findings, the worst finding's exercises first. */
-export function suggestProgram(bundle: Bundle, today: Day): ProgramItem[] {
-  const {current} = clientFindings(bundle);
+export function suggestProgram(
+  bundle: Bundle,
+  today: Day,
+  current = clientFindings(bundle).current,
+): ProgramItem[] {
   const needs: Needs = {
     isSenior: suggestedBattery(ageOn(bundle.client.birthDate, today)) === 'fitness_senior',
     painful: painfulRegions(bundle),
@@ -130,10 +133,15 @@ export function suggestProgram(bundle: Bundle, today: Day): ProgramItem[] {
 
 /**
  * The suggestion as things stand, which follows a dismissal, a clearance or a new referral at
- * once. There is none until something has been sent to analysis.
+ * once. There is none until something has been sent to analysis. A caller that already has the
+ * current findings passes them, as they are the costly part.
  */
-export function currentSuggestion(bundle: Bundle, today: Day): ProgramItem[] {
+export function currentSuggestion(
+  bundle: Bundle,
+  today: Day,
+  current?: ReviewedFinding[],
+): ProgramItem[] {
   const wasAnalysed =
     bundle.suggestion.length > 0 || bundle.assessments.some(({status}) => status !== 'draft');
-  return wasAnalysed && bundle.assessments.length > 0 ? suggestProgram(bundle, today) : [];
+  return wasAnalysed && bundle.assessments.length > 0 ? suggestProgram(bundle, today, current) : [];
 }

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {isTimeZone} from '../calendar';
+import {isCurrency} from './currencies';
 import {currencySchema, idSchema, instantSchema, nameSchema, typedCodeSchema} from './primitives';
 import {facilityExerciseSchema} from './program';
 
@@ -41,13 +42,14 @@ export type Role = z.infer<typeof roleSchema>;
 export const newFacilitySchema = z.object({
   name: nameSchema,
   timeZone: z.string().trim().min(1).max(64).refine(isTimeZone, 'invalid'),
-  currency: currencySchema,
+  currency: currencySchema.refine(isCurrency, 'invalid'),
 });
 
-// The zone is not checked again on reading: an old phone may not know a new zone's name.
+// The zone and the currency are not looked up again on reading: an old phone may not know a new one.
 export const facilitySchema = newFacilitySchema.extend({
   id: idSchema,
   timeZone: z.string(),
+  currency: currencySchema,
   createdAt: instantSchema,
 });
 export type Facility = z.infer<typeof facilitySchema>;

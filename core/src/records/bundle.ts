@@ -71,3 +71,13 @@ export type RevisionIndex = z.infer<typeof revisionIndexSchema>;
 export function bodyOf(bundle: Bundle, assessmentId: string): AssessmentBody {
   return bundle.bodies[assessmentId] ?? EMPTY_BODY;
 }
+
+/** With no value, picture or finding of the trainer's, an assessment gives analysis nothing to work on. */
+export function isBlankAssessment(bundle: Bundle, assessmentId: string): boolean {
+  const {measurements, specialTests} = bodyOf(bundle, assessmentId);
+  return (
+    measurements.length === 0 &&
+    specialTests.every(({result}) => result === 'not_done') &&
+    [...bundle.media, ...bundle.findings].every(record => record.assessmentId !== assessmentId)
+  );
+}

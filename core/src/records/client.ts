@@ -61,11 +61,12 @@ export function clientProblems(
   client: Pick<Client, 'birthDate' | 'firstRegisteredAt' | 'guardianName'>,
   today: Day,
 ): FieldProblems {
-  if (client.birthDate > today) return {birthDate: 'in_the_future'};
+  const problems: FieldProblems = {};
   // A day's slack, because the phone that preset this date may run ahead of the server.
-  if (client.firstRegisteredAt > addDays(today, 1)) return {firstRegisteredAt: 'in_the_future'};
-  if (client.firstRegisteredAt < client.birthDate) return {firstRegisteredAt: 'before_birth'};
+  if (client.firstRegisteredAt > addDays(today, 1)) problems.firstRegisteredAt = 'in_the_future';
+  if (client.birthDate > today) return {birthDate: 'in_the_future', ...problems};
+  if (client.firstRegisteredAt < client.birthDate) problems.firstRegisteredAt = 'before_birth';
   if (ageOn(client.birthDate, today) < ADULT_AGE && !client.guardianName)
-    return {guardianName: 'required'};
-  return {};
+    problems.guardianName = 'required';
+  return problems;
 }

@@ -1,6 +1,7 @@
 import {isEqual, omit, omitBy, pickBy} from 'es-toolkit';
 import {addDays} from '../calendar';
 import {isFitnessBattery} from '../fitness/batteries';
+import {fitnessTakerOf} from '../fitness/grade';
 import {
   EMPTY_BODY,
   Refusal,
@@ -96,24 +97,11 @@ export function createRecord(
   return created;
 }
 
-const isGradedByAgeAndSex = ({type}: Assessment): boolean => isFitnessBattery(type);
-
-/** Whether these changed fields are inputs of the assessment's rules, which makes its findings stale. */
-function outdates(
-  bundle: Bundle,
-  change: PatchChange,
-  changed: Fields,
-  assessment: Assessment,
-): boolean {
-  if (change.resource === 'clients') {
-    return (
-      isGradedByAgeAndSex(assessment) &&
-      ['birthDate', 'sex', 'referenceSex'].some(field => field in changed)
-    );
-  }
-  if (change.resource === 'findings' || assessment.id !== assessmentIdOf(bundle, change))
-    return false;
-  return isGradedByAgeAndSex(assessment) || Object.keys(changed).some(field => field !== 'date');
+/** Whether a fitness test is now graded for another age, or by the other sex's table. */
+function hasNewTaker(before: Bundle, after: Bundle, {id, type, date}: Assessment): boolean {
+  if (!isFitnessBattery(type)) return false;
+  const earlierDate = findOrRefuse(before.assessments, id).date;
+  return !isEqual(fitnessTakerOf(before.client, earlierDate), fitnessTakerOf(after.client, date));
 }
 
 export function patchRecord(bundle: Bundle, change: PatchChange, context: WriteContext): Bundle {
@@ -121,7 +109,15 @@ export function patchRecord(bundle: Bundle, change: PatchChange, context: WriteC
   const changed = pickBy(givenFields(change), (value, field) => !isEqual(value, record[field]));
   if (Object.keys(changed).length === 0) return bundle;
   const patched = withRecord(bundle, change.resource, {...record, ...changed}, context, record);
-  return withStatus(patched, 'draft', assessment => outdates(bundle, change, changed, assessment));
+  // Findings go stale when an input of their rules changes. A date matters only through the age.
+  const changesInput =
+    change.resource !== 'findings' && Object.keys(changed).some(field => field !== 'date');
+  const editedId = changesInput && assessmentIdOf(bundle, change);
+  return withStatus(
+    patched,
+    'draft',
+    assessment => assessment.id === editedId || hasNewTaker(bundle, patched, assessment),
+  );
 }
 
 function withoutLandmarks(bundle: Bundle, assessmentId: string, mediaId: string): Bundle {

@@ -1,7 +1,9 @@
 import {
+  analyse,
   clientFindings,
   mayEditAssessment,
   newestFirst,
+  subjectOf,
   trainsClient,
   type Bundle,
 } from '@plumbline/core';
@@ -26,6 +28,10 @@ export function FindingsTab({bundle}: {bundle: Bundle}): ReactNode {
   const {client, assessments} = bundle;
   const {current, resolved, dismissed} = useMemo(() => clientFindings(bundle), [bundle]);
   const [holding, others] = partition(current, ({hold}) => hold !== null);
+  const isAssessed =
+    current.length + resolved.length + dismissed.length > 0 ||
+    assessments.some(assessment => analyse(subjectOf(bundle, assessment)).topics.length > 0);
+  const whyNone = isAssessed ? 'lists.nothingCurrent' : 'lists.nothingAssessed';
   const place = {bundle, changeOf: useChanges(bundle), isHistory: true};
   const [latestOwn] = assessments
     .filter(assessment => mayEditAssessment(profile, client, assessment))
@@ -47,11 +53,11 @@ export function FindingsTab({bundle}: {bundle: Bundle}): ReactNode {
       ) : (
         <>
           <Referrals findings={holding} {...place} />
-          <FindingsMap current={current} resolved={resolved} />
+          {isAssessed && <FindingsMap current={current} resolved={resolved} />}
           <FindingList
             title={t('lists.current')}
             findings={others}
-            whenEmpty={t(holding.length > 0 ? 'lists.nothingElse' : 'lists.nothingCurrent')}
+            whenEmpty={t(holding.length > 0 ? 'lists.nothingElse' : whyNone)}
             addTo={latestOwn?.id}
             {...place}
           />

@@ -58,18 +58,26 @@ function Summary({bundle, assessment}: {bundle: Bundle; assessment: Assessment})
   // A later assessment may have taken over a referral that this one made.
   const holdingIds = holdingFindings(bundle).map(({id}) => id);
   const [holding, others] = partition(standing, ({id}) => holdingIds.includes(id));
+  const hasFindings = standing.length + dismissed.length > 0;
+  const isAssessed = hasFindings || analyse(subject).topics.length > 0;
   const hasPlaces = !isFitnessBattery(type) || standing.some(({region}) => region !== 'general');
   const Results = RESULTS[kindOf(type)];
 
   const edit = mayEdit
     ? () => navigation.navigate(KINDS[kindOf(type)].route, {clientId, assessmentId})
     : undefined;
-  const openProgram = (): void =>
-    navigation.navigate('ClientDetail', {clientId, screen: 'Program'});
+
+  function openProgram(): void {
+    const program = {clientId, screen: 'Program'} as const;
+    // From Home no client lies below, and popTo would then replace this screen.
+    const isClientOpen = navigation.getState().routes.some(({name}) => name === 'ClientDetail');
+    if (isClientOpen) navigation.popTo('ClientDetail', program);
+    else navigation.navigate('ClientDetail', program);
+  }
 
   function whyEmpty(): string {
-    if (standing.length + dismissed.length > 0) return t('lists.nothingElse');
-    return t(analyse(subject).topics.length > 0 ? 'lists.nothingFound' : 'lists.nothingAssessed');
+    if (hasFindings) return t('lists.nothingElse');
+    return t(isAssessed ? 'lists.nothingFound' : 'lists.nothingAssessed');
   }
 
   return (
@@ -89,7 +97,7 @@ function Summary({bundle, assessment}: {bundle: Bundle; assessment: Assessment})
       }>
       <SummaryHeader bundle={bundle} subject={subject} />
       <Referrals findings={holding} {...place} />
-      {hasPlaces && <FindingsMap current={standing} />}
+      {isAssessed && hasPlaces && <FindingsMap current={standing} />}
       <FindingList
         title={t('lists.findings')}
         findings={others}

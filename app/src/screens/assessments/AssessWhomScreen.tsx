@@ -8,7 +8,10 @@ export function AssessWhomScreen({navigation}: ScreenProps<'AssessWhom'>): React
   const {t} = useTranslation('assessments');
   return (
     <Screen title={t('chooseClient')} scrolls={false}>
-      <ClientFinder onChoose={clientId => navigation.replace('NewAssessment', {clientId})} />
+      <ClientFinder
+        onChoose={clientId => navigation.replace('NewAssessment', {clientId})}
+        onNew={name => navigation.replace('ClientForm', {name, wantedFor: 'assessment'})}
+      />
     </Screen>
   );
 }

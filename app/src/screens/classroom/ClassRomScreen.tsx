@@ -1,5 +1,6 @@
 import {parseRomKey, ungradedMeasurement, type Measurement} from '@plumbline/core';
 import {useLayoutEffect, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/States';
 import type {ScreenProps} from '../../navigation/routes';
 import {romCapture} from '../../store/romCaptureSlice';
@@ -10,6 +11,7 @@ import {useClassWords} from './useClassWords';
 import {useSubmitButton} from './useSubmitButton';
 
 export function ClassRomScreen({route: {params}}: ScreenProps<'ClassRom'>): ReactNode {
+  const {t} = useTranslation('classroom');
   const words = useClassWords();
   const dispatch = useAppDispatch();
   const [values, setValues] = useState<Measurement[]>([]);
@@ -29,6 +31,7 @@ export function ClassRomScreen({route: {params}}: ScreenProps<'ClassRom'>): Reac
   return (
     <RomMeasuringView
       title={words.subject(params.subject)}
+      keptLabel={t('measure.notSubmitted')}
       values={values}
       onSave={keep}
       finish={button}>

@@ -38,8 +38,8 @@ export function useSubmitButton(
     const unsent = engine.status().outbox.filter(({id}) => !earlier.has(id));
     const refused = unsent.find(entry => entry.refusal)?.refusal;
     if (refused) return setRefusal(t(`common:refusals.${refused.error}`));
-    showToast(t(unsent.length > 0 ? 'measure.queued' : 'measure.submitted'));
     if (navigation.isFocused()) navigation.goBack();
+    showToast(t(unsent.length > 0 ? 'measure.queued' : 'measure.submitted'));
   }
 
   const onPress = (): Promise<void> => {

@@ -17,12 +17,14 @@ import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {newId} from '../../lib/newId';
 import type {ScreenProps} from '../../navigation/routes';
 import {useNavigate} from '../../navigation/useNavigate';
+import {useToastEndsWithScreen} from '../assessments/useToastEndsWithScreen';
 import {PaperChartField} from '../media/components/PaperChartField';
 import {usePaperChartEdit} from '../media/usePaperChartEdit';
 import {checkClientForm, formValuesOf} from './clientForm';
 import {NamesakeNotice} from './components/NamesakeNotice';
+import type {WalkIn} from './routes';
 
-function ClientForm({client}: {client?: Client}): ReactNode {
+function ClientForm({client, walkIn = {}}: {client?: Client; walkIn?: WalkIn}): ReactNode {
   const {t} = useTranslation('clients');
   const navigation = useNavigate();
   const save = useSave();
@@ -32,9 +34,18 @@ function ClientForm({client}: {client?: Client}): ReactNode {
   // A new client is saved before their photos, so the form may still be open once they exist.
   const [lastSaved, setLastSaved] = useState<Partial<Client> | undefined>(opened);
   const paperChart = usePaperChartEdit(id);
+  useToastEndsWithScreen();
+
+  function goOn(): void {
+    const {wantedFor} = walkIn;
+    if (opened) navigation.goBack();
+    else if (!wantedFor) navigation.replace('ClientDetail', {clientId: id});
+    else if (wantedFor === 'assessment') navigation.replace('NewAssessment', {clientId: id});
+    else navigation.replace('BookingForm', {...wantedFor.booking, clientId: id});
+  }
 
   const form = useForm({
-    initialValues: formValuesOf(opened, today),
+    initialValues: formValuesOf(opened ?? {name: walkIn.name}, today),
     check: values => checkClientForm(values, today),
     onSubmit: async fields => {
       // Left to the server's clock unless the trainer chose a date, as this phone's may be wrong.
@@ -49,9 +60,8 @@ function ClientForm({client}: {client?: Client}): ReactNode {
       if (!saved) return;
       setLastSaved(fields);
       if (!(await paperChart.save())) return;
+      goOn();
       showToast(t('common:saved'));
-      if (opened) navigation.goBack();
-      else navigation.replace('ClientDetail', {clientId: id});
     },
   });
   useLeaveGuard({...form, isDirty: form.isDirty || paperChart.isDirty});
@@ -124,7 +134,7 @@ function ClientForm({client}: {client?: Client}): ReactNode {
 }
 
 export function ClientFormScreen({route}: ScreenProps<'ClientForm'>): ReactNode {
-  if (!route.params) return <ClientForm />;
+  if (!route.params?.clientId) return <ClientForm walkIn={route.params} />;
   return (
     <WithClient clientId={route.params.clientId}>
       {({client}) => <ClientForm client={client} />}

@@ -1,4 +1,5 @@
 import type {Chart} from '@plumbline/core';
+import {takeRightWhile} from 'es-toolkit';
 import Cake from 'lucide-react-native/icons/cake';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import Phone from 'lucide-react-native/icons/phone';
@@ -101,10 +102,19 @@ function ClientProfile({chart, onDeleted}: {chart: Chart; onDeleted: () => void}
 }
 
 export function ClientProfileScreen({route, navigation}: ScreenProps<'ClientProfile'>): ReactNode {
+  const {clientId} = route.params;
+
+  function closeClientsScreens(): void {
+    const theirs = takeRightWhile(
+      navigation.getState().routes,
+      ({params = {}}) => 'clientId' in params && params.clientId === clientId,
+    );
+    navigation.pop(theirs.length);
+  }
+
   return (
-    <WithClient clientId={route.params.clientId}>
-      {/* The client's tabs lie under this screen, and close with it. */}
-      {bundle => <ClientProfile chart={bundle} onDeleted={() => navigation.pop(2)} />}
+    <WithClient clientId={clientId}>
+      {bundle => <ClientProfile chart={bundle} onDeleted={closeClientsScreens} />}
     </WithClient>
   );
 }

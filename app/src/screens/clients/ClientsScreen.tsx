@@ -32,7 +32,10 @@ export function ClientsScreen(): ReactNode {
         </>
       }>
       <FetchProgress />
-      <ClientFinder onChoose={clientId => navigation.navigate('ClientDetail', {clientId})} />
+      <ClientFinder
+        onChoose={clientId => navigation.navigate('ClientDetail', {clientId})}
+        onNew={name => navigation.navigate('ClientForm', {name})}
+      />
     </Screen>
   );
 }

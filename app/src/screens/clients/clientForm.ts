@@ -1,6 +1,7 @@
 import {
   checkInput,
   clientProblems,
+  daySchema,
   newClientSchema,
   type Checked,
   type Client,
@@ -22,16 +23,16 @@ export interface ClientFormValues {
   consent: boolean;
 }
 
-export function formValuesOf(client: Client | undefined, today: Day): ClientFormValues {
+export function formValuesOf(client: Partial<Client>, today: Day): ClientFormValues {
   return {
-    name: client?.name ?? '',
-    birthDate: client?.birthDate ?? '',
-    sex: client?.sex ?? null,
-    phone: client?.phone ?? '',
-    firstRegisteredAt: client?.firstRegisteredAt ?? today,
-    chartNotes: client?.chartNotes ?? '',
-    guardianName: client?.guardianName ?? '',
-    consent: client?.consent ?? false,
+    name: client.name ?? '',
+    birthDate: client.birthDate ?? '',
+    sex: client.sex ?? null,
+    phone: client.phone ?? '',
+    firstRegisteredAt: client.firstRegisteredAt ?? today,
+    chartNotes: client.chartNotes ?? '',
+    guardianName: client.guardianName ?? '',
+    consent: client.consent ?? false,
   };
 }
 
@@ -39,12 +40,18 @@ export function checkClientForm(
   values: ClientFormValues,
   today: Day,
 ): Checked<z.infer<typeof formSchema>> {
+  const guardianName = values.guardianName.trim() || null;
   const checked = checkInput(formSchema, {
     ...values,
     phone: values.phone.trim() || null,
-    guardianName: values.guardianName.trim() || null,
+    guardianName,
   });
-  if (checked.problems) return checked;
-  const problems = clientProblems(checked.value, today);
+  // The rules across fields need only a birth date, so they do not wait for the rest to be right.
+  const birthDate = daySchema.safeParse(values.birthDate).data;
+  const firstRegisteredAt = daySchema.safeParse(values.firstRegisteredAt).data ?? today;
+  const problems = {
+    ...(birthDate && clientProblems({birthDate, firstRegisteredAt, guardianName}, today)),
+    ...checked.problems,
+  };
   return Object.keys(problems).length > 0 ? {problems} : checked;
 }

@@ -22,6 +22,8 @@ export interface ScoreWords {
   score: (stored: number) => string;
   /** The worst reading that is as good as this limit. */
   limit: (stored: number) => string;
+  /** How far a score is from a limit that it has not reached. */
+  gap: (stored: number, limit: number) => string;
   /** The readings that lie between two limits: "10–15", "−2.5 to 10.2 cm". */
   range: (least: number, most: number) => string;
   change: (difference: number) => string;
@@ -32,11 +34,14 @@ export function scoreWords(test: FitnessTest, {t, format, units}: Voice, zeroAt 
   const amount = (figure: string, count: number): string =>
     t(`fitness:amounts.${unit === 'count' ? test : unit}`, {figure, count: Math.abs(count)});
   const plain = (reading: number): string => amount(format.number(reading), reading);
+  const [toBetter, toWorse] =
+    FITNESS_TESTS[test].direction > 0 ? [Math.ceil, Math.floor] : [Math.floor, Math.ceil];
   return {
     unit: amount('', 0).trim(),
     score: stored => plain(toReading(stored)),
-    limit: stored =>
-      plain(toReading(stored, FITNESS_TESTS[test].direction > 0 ? Math.ceil : Math.floor)),
+    limit: stored => plain(toReading(stored, toBetter)),
+    gap: (stored, limit) =>
+      plain(Math.abs(toReading(limit, toBetter) - toReading(stored, toWorse))),
     range: (least, most) => {
       const from = toReading(least, Math.ceil);
       const to = toReading(most, Math.floor);

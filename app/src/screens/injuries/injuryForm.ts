@@ -1,6 +1,7 @@
 import {
   checkInput,
   checkNotInFuture,
+  daySchema,
   injuryProblems,
   newInjurySchema,
   type Checked,
@@ -37,6 +38,8 @@ export function checkInjuryForm(
     ...values,
     recovered: values.recovered || null,
   });
-  const problems = checked.problems ?? injuryProblems(checked.value);
+  const onset = daySchema.safeParse(values.onset).data;
+  const recovered = daySchema.safeParse(values.recovered).data ?? null;
+  const problems = {...(onset && injuryProblems({onset, recovered})), ...checked.problems};
   return Object.keys(problems).length > 0 ? {problems} : checked;
 }

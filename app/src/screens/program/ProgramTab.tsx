@@ -7,6 +7,7 @@ import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/States';
 import {useMe} from '../../hooks/me';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {useIsDeleted} from '../clients/useIsDeleted';
 import {EarlierPrograms} from './components/EarlierPrograms';
 import {ExercisePicker} from './components/ExercisePicker';
 import {HandoutButton} from './components/HandoutButton';
@@ -24,7 +25,8 @@ export function ProgramTab({bundle}: {bundle: Bundle}): ReactNode {
   const draft = useProgramDraft(bundle);
   const [addingTo, setAddingTo] = useState<Category | 'all'>();
   const [opened, setOpened] = useState<ProgramItem>();
-  useLeaveGuard(draft);
+  const isDeleted = useIsDeleted(bundle.client.id);
+  useLeaveGuard({...draft, isDirty: draft.isDirty && !isDeleted});
 
   const {items, isDirty, precautions} = draft;
   const openItem = items.find(

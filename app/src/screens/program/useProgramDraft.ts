@@ -1,6 +1,4 @@
 import {
-  clientFindings,
-  currentSuggestion,
   precautionsFor,
   programOffers,
   programSaveChange,
@@ -13,12 +11,13 @@ import {
   type ProgramOffer,
 } from '@plumbline/core';
 import {difference, isEqual} from 'es-toolkit';
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/toast';
 import {useSave} from '../../hooks/clients';
 import {useFacility, useToday} from '../../hooks/me';
 import {newId} from '../../lib/newId';
+import {useSuggestion} from './useSuggestion';
 
 export type EditItems = (change: (items: ProgramItem[]) => ProgramItem[]) => void;
 
@@ -49,8 +48,7 @@ export function useProgramDraft(bundle: Bundle): ProgramDraft {
   const {timeZone} = useFacility();
   const [draft, setDraft] = useState<{begunFrom: ProgramItem[]; items: ProgramItem[]} | null>(null);
   const [isSubmitting, setSubmitting] = useState(false);
-  const {current} = useMemo(() => clientFindings(bundle), [bundle]);
-  const suggestion = useMemo(() => currentSuggestion(bundle, today), [bundle, today]);
+  const {current, suggestion} = useSuggestion(bundle);
 
   const [saved, ...earlier] = programsNewestFirst(bundle);
   const untouched = saved?.items ?? suggestion;

@@ -49,6 +49,8 @@ function ClientRom({bundle, navigation, route}: Props & {bundle: Bundle}): React
   return (
     <RomMeasuringView
       title={t('title')}
+      clientName={client.name}
+      keptLabel={t('common:saved')}
       values={body.measurements}
       history={history}
       onSave={(key, value) => put('measurements', key, value)}

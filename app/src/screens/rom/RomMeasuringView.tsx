@@ -28,7 +28,11 @@ import {angleWords} from './wording';
 
 interface Props extends PropsWithChildren {
   title: string;
+  clientName?: string;
+  /** What has become of a value once `onSave` has it. */
+  keptLabel: string;
   values: Measurement[];
+  /** Absent for a practice subject, who has no visits. */
   history?: RomHistory;
   onSave: SaveRomValue;
   /** Offered once there is a value. */
@@ -40,8 +44,10 @@ const NOTHING_YET: Measurement[] = [];
 /** The measuring screen, for a client or for a class's practice subject. Children go above it all. */
 export function RomMeasuringView({
   title,
+  clientName,
+  keptLabel,
   values,
-  history = NO_ROM_HISTORY,
+  history,
   onSave,
   finish,
   children,
@@ -58,7 +64,7 @@ export function RomMeasuringView({
   const handsFreeToggle = !capture.byHand && !meter.sensorMissing && <HandsFreeToggle />;
   // The results lie below the fold, so the dial and the dock are drawn first.
   const results = useDeferredValue(values, NOTHING_YET);
-  const resultsHistory = useDeferredValue(history);
+  const resultsHistory = useDeferredValue(history ?? NO_ROM_HISTORY);
 
   useKeepAwake(undefined, {suppressDeactivateWarnings: true});
   useLayoutEffect(() => () => void dispatch(romCapture.closed()), [dispatch]);
@@ -74,10 +80,10 @@ export function RomMeasuringView({
       action={<SetsButton capture={capture} values={values} onPress={() => setChoosingSet(true)} />}
       dock={<MeasuringDock {...{capture, actions, meter, values, finish}} />}>
       {children}
-      <TargetCard target={target} values={values}>
+      <TargetCard clientName={clientName} target={target} values={values}>
         {target.movement.rule === 'deficit' && <OffStraightChoice marks={marks} mark={mark} />}
       </TargetCard>
-      <DialCard {...{capture, actions, meter, values, history}} />
+      <DialCard {...{capture, actions, meter, values, history, keptLabel}} onByHand={setByHand} />
       {actions.settled && <MovementFindings movement={target.movement} values={values} />}
       <GuideCard capture={capture} sensorMissing={meter.sensorMissing} onByHand={setByHand} />
       <MarksCard marks={marks} mark={mark}>
@@ -91,7 +97,7 @@ export function RomMeasuringView({
         <SetsSheet
           capture={capture}
           values={values}
-          lastVisit={history.lastVisit}
+          lastVisit={history?.lastVisit ?? []}
           onClose={() => setChoosingSet(false)}>
           {handsFreeToggle}
         </SetsSheet>

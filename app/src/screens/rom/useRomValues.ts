@@ -15,6 +15,7 @@ import {
   type UnsavedRom,
 } from '../../store/romCaptureSlice';
 import {useAppDispatch} from '../../store/store';
+import {useToastEndsWithScreen} from '../assessments/useToastEndsWithScreen';
 import {angleWords, sidedName} from './wording';
 
 const STORED_FIELDS = ['value', 'unit', 'source', 'mode', 'painful', 'readings'] as const;
@@ -54,6 +55,7 @@ export function useRomValues(
   const settled = capture.retaking || capture.unsaved ? undefined : stored;
   const marks = settled ? marksOf(settled) : capture.marks;
   const name = sidedName(movement.key, target.side, voice);
+  useToastEndsWithScreen();
 
   async function undo(): Promise<void> {
     if (await save(key, stored ? pick(stored, STORED_FIELDS) : null))

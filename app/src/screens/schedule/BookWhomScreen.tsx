@@ -10,6 +10,7 @@ export function BookWhomScreen({navigation, route}: ScreenProps<'BookWhom'>): Re
     <Screen scrolls={false} title={t('whom')}>
       <ClientFinder
         onChoose={clientId => navigation.replace('BookingForm', {...route.params, clientId})}
+        onNew={name => navigation.replace('ClientForm', {name, wantedFor: {booking: route.params}})}
       />
     </Screen>
   );

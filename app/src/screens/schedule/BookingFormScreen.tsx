@@ -2,9 +2,11 @@ import {
   MAX_REPEAT_WEEKS,
   attendanceTally,
   laterInSeries,
+  nextUsualStart,
   sessionsLeft,
   trainsClient,
   type Chart,
+  type WallTime,
 } from '@plumbline/core';
 import {maxBy} from 'es-toolkit';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -32,7 +34,6 @@ import {TimeField} from './components/TimeField';
 const USUAL_MINUTES = [30, 45, 50, 60, 90];
 const FIRST_BOOKING_MINUTES = 50;
 const USUAL_WEEKS = 4;
-const HOUR_MS = 3_600_000;
 
 /** As many weeks as the client has sessions that are paid for and not yet booked. */
 function weeksToOffer(chart: Chart): number {
@@ -54,14 +55,18 @@ function BookingForm({
   const diary = trainsClient(useMe().profile, chart.client) ? ownCharts : [chart];
   const [moving] = useState(chart.bookings.find(({id}) => id === route.params.bookingId));
 
+  function openingTime(now: number): WallTime {
+    if (moving) return {day: format.dayOf(moving.start), time: format.time(moving.start)};
+    const usual = nextUsualStart(now, timeZone);
+    const {day = usual.day, time} = route.params;
+    // Late in the evening today has no usual start left, so the form moves on to tomorrow.
+    return !time && day === format.dayOf(now) ? usual : {day, time: time ?? usual.time};
+  }
+
   const [initialValues] = useState(() => {
-    const soon = Date.now() + HOUR_MS;
     const model = moving ?? maxBy(chart.bookings, ({start}) => Date.parse(start));
     return {
-      day: route.params.day ?? format.dayOf(moving?.start ?? soon),
-      time:
-        route.params.time ??
-        (moving ? format.time(moving.start) : `${format.time(soon).slice(0, 2)}:00`),
+      ...openingTime(Date.now()),
       durationMin: String(model?.durationMin ?? FIRST_BOOKING_MINUTES),
       weekly: false,
       weeks: String(weeksToOffer(chart)),
@@ -73,7 +78,13 @@ function BookingForm({
     onSubmit: async request => {
       const changes = changesFor(planSlots(request, moving, chart, timeZone));
       if (!(await save(chart.client.id, ...changes))) return;
-      showToast(t(moving ? 'moved' : 'booked', {count: changes.length}));
+      showToast(
+        t(moving ? 'moved' : 'booked', {
+          count: changes.length,
+          day: format.day(request.day, 'weekdayDate'),
+          time: request.time,
+        }),
+      );
       navigation.goBack();
     },
   });

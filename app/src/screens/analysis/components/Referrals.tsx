@@ -28,7 +28,15 @@ import {TONES} from '../../../themes/tones';
 import {ReferralQuestion} from '../../special/components/ReferralQuestion';
 import {FindingRow, type FindingPlace} from './FindingRow';
 
-function WayOut({bundle, finding}: {bundle: Bundle; finding: ReviewedFinding}): ReactNode {
+function WayOut({
+  bundle,
+  finding,
+  isQuestion,
+}: {
+  bundle: Bundle;
+  finding: ReviewedFinding;
+  isQuestion: boolean;
+}): ReactNode {
   const {t} = useTranslation('analysis');
   const navigation = useNavigate();
   const save = useSave();
@@ -39,11 +47,7 @@ function WayOut({bundle, finding}: {bundle: Bundle; finding: ReviewedFinding}): 
   const test = finding.source === 'rule' ? specialTestOfCode(finding.code) : undefined;
   if (!test || !trainsClient(profile, client)) return null;
 
-  if (
-    finding.hold === 'unanswered' &&
-    test.question &&
-    mayEditAssessment(profile, client, assessment)
-  ) {
+  if (isQuestion && test.question) {
     const {specialTests} = bodyOf(bundle, assessmentId);
     // An answer is a changed result, which would otherwise turn a sent assessment back into a draft.
     const again: Change[] =
@@ -80,15 +84,22 @@ export function Referrals({
   ...place
 }: FindingPlace & {findings: ReviewedFinding[]}): ReactNode {
   const {t} = useTranslation('analysis');
+  const {profile} = useMe();
+  const {client, assessments} = place.bundle;
   return findings.map(finding => {
-    const isQuestion = finding.hold === 'unanswered';
-    const tone = isQuestion ? 'mild' : 'severe';
+    const isUnanswered = finding.hold === 'unanswered';
+    // Only the assessment's author can answer. For anyone else the way out is clearance.
+    const isQuestion =
+      isUnanswered &&
+      mayEditAssessment(profile, client, findOrRefuse(assessments, finding.assessmentId));
+    const tone = isUnanswered ? 'mild' : 'severe';
+    const clearanceTitle = isUnanswered ? 'referral.needsClearance' : 'referral.title';
     return (
       <Card key={finding.id} className="overflow-hidden">
         <View className={`-mx-4 -mt-4 flex-row items-center gap-2 px-4 py-3 ${TONES[tone].ground}`}>
           <Icon shape={isQuestion ? CircleQuestionMark : TriangleAlert} colour={tone} />
           <Text role="heading" aria-level={2} variant="action" colour={tone} className="flex-1">
-            {t(isQuestion ? 'referral.question' : 'referral.title')}
+            {t(isQuestion ? 'referral.question' : clearanceTitle)}
           </Text>
           {finding.hold === 'same_day' && (
             <Text variant="label" colour={tone}>
@@ -105,7 +116,7 @@ export function Referrals({
             region: t(`common:regions.${finding.region}`),
           })}
         </Text>
-        <WayOut bundle={place.bundle} finding={finding} />
+        <WayOut bundle={place.bundle} finding={finding} isQuestion={isQuestion} />
       </Card>
     );
   });

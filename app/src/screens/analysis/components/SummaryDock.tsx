@@ -1,4 +1,4 @@
-import {trainsClient, type Assessment, type Bundle} from '@plumbline/core';
+import {isBlankAssessment, trainsClient, type Assessment, type Bundle} from '@plumbline/core';
 import FileText from 'lucide-react-native/icons/file-text';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type {ReactNode} from 'react';
@@ -34,7 +34,8 @@ export function SummaryDock({bundle, assessment, onEdit, onOpenProgram}: Props):
         };
 
   function main(): ButtonProps {
-    if (maySend && status === 'draft') return {label: t('send'), onPress: send};
+    if (maySend && status === 'draft')
+      return {label: t('send'), disabled: isBlankAssessment(bundle, assessment.id), onPress: send};
     if (maySend && status === 'failed')
       return {label: t('common:retry'), icon: RotateCw, onPress: send};
     return {label: t('openProgram'), onPress: onOpenProgram};

@@ -1,4 +1,10 @@
-import {mayEditAssessment, trainsClient, type Bundle, type Subject} from '@plumbline/core';
+import {
+  isBlankAssessment,
+  mayEditAssessment,
+  trainsClient,
+  type Bundle,
+  type Subject,
+} from '@plumbline/core';
 import Lock from 'lucide-react-native/icons/lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {ReactNode} from 'react';
@@ -11,17 +17,17 @@ import {Notice} from '../../../components/States';
 import {Text} from '../../../components/Text';
 import {useMe} from '../../../hooks/me';
 import {useFormat} from '../../../hooks/useFormat';
+import {useStatusTone} from '../../../themes/useStatusTone';
 import {assessmentContents, assessmentName} from '../../assessments/assessmentWords';
+import {useTrainerName} from '../../clients/useTrainerName';
 import {UploadNotice} from '../../media/components/UploadNotice';
 import {StatusSteps} from './StatusSteps';
 
 function ReadOnlyNotice({subject: {client, assessment}}: {subject: Subject}): ReactNode {
   const {t} = useTranslation('analysis');
-  const {profile, colleagues} = useMe();
+  const {profile} = useMe();
+  const author = useTrainerName(assessment.trainerId);
   if (mayEditAssessment(profile, client, assessment)) return null;
-  const author =
-    colleagues.find(({id}) => id === assessment.trainerId)?.displayName ??
-    t('common:formerTrainer');
   const asOnlooker = assessment.trainerId === profile.id ? 'handedOn' : 'admin';
   const reason = trainsClient(profile, client) ? 'handedOver' : asOnlooker;
   return <Notice tone="neutral" icon={Lock} text={t(`readOnly.${reason}`, {author})} />;
@@ -32,6 +38,10 @@ export function SummaryHeader({bundle, subject}: {bundle: Bundle; subject: Subje
   const format = useFormat();
   const {client, assessment} = subject;
   const {status} = assessment;
+  const tone = useStatusTone();
+  const mayEdit = mayEditAssessment(useMe().profile, client, assessment);
+  const stage = status === 'draft' && isBlankAssessment(bundle, assessment.id) ? 'blank' : status;
+  const explainsStage = stage === 'draft' ? mayEdit : stage !== 'analysed';
   const facts = [
     assessmentName(assessment, t),
     format.day(assessment.date),
@@ -41,11 +51,11 @@ export function SummaryHeader({bundle, subject}: {bundle: Bundle; subject: Subje
     <Card>
       <Person name={client.name} detail={facts.join(' · ')} />
       <StatusSteps status={status} />
-      {status !== 'analysed' && (
+      {explainsStage && (
         <View className="items-start gap-1.5">
-          {status !== 'draft' && <Chip icon={Smartphone} tone="accent" label={t('onThisPhone')} />}
+          {status !== 'draft' && <Chip icon={Smartphone} tone={tone} label={t('onThisPhone')} />}
           <Text variant="caption" colour={status === 'failed' ? 'severe' : 'soft'}>
-            {t(`stage.${status}`)}
+            {t(`stage.${stage}`)}
           </Text>
         </View>
       )}

@@ -7,6 +7,7 @@ import {
   type Bundle,
 } from '@plumbline/core';
 import type {TFunction} from 'i18next';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
@@ -16,9 +17,11 @@ import {useSendToAnalysis} from '../../../hooks/analysis';
 import {useBundle} from '../../../hooks/clients';
 import {useMe} from '../../../hooks/me';
 import {useUploadProgress} from '../../../hooks/media';
+import {useSyncStatus} from '../../../hooks/sync';
 import {useFormat} from '../../../hooks/useFormat';
 import {useNavigate} from '../../../navigation/useNavigate';
 import type {Tone} from '../../../themes/tones';
+import {useStatusTone} from '../../../themes/useStatusTone';
 import {assessmentContents, assessmentName} from '../assessmentWords';
 import {KINDS, kindOf} from '../kinds';
 
@@ -31,14 +34,17 @@ const STATUS_TONES: Record<AssessmentStatus, Tone> = {
 
 function StatusChip({assessment: {status}}: {assessment: Assessment}): ReactNode {
   const {t} = useTranslation('assessments');
-  return <Chip label={t(`status.${status}`)} tone={STATUS_TONES[status]} />;
+  const tone = useStatusTone(STATUS_TONES[status]);
+  return <Chip label={t(`status.${status}`)} tone={tone} />;
 }
 
 function UploadOrStatus({bundle, assessment}: {bundle: Bundle; assessment: Assessment}): ReactNode {
   const {t} = useTranslation('media');
   const progress = useUploadProgress(bundle, assessment.id);
+  const online = useSyncStatus(status => status.online);
+  const tone = useStatusTone();
   return progress ? (
-    <Chip label={t('uploading', progress)} tone="accent" />
+    <Chip label={t('uploading', progress)} tone={tone} icon={online ? undefined : CloudOff} />
   ) : (
     <StatusChip assessment={assessment} />
   );

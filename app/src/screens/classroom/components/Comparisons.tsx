@@ -10,6 +10,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../../components/Avatar';
 import {Card} from '../../../components/Card';
+import {PagedRows} from '../../../components/PagedRows';
 import {Row, Rows} from '../../../components/Row';
 import {Select} from '../../../components/Select';
 import {Text} from '../../../components/Text';
@@ -66,6 +67,31 @@ export function Comparisons({session, comparisons}: Props): ReactNode {
       onPress={onPress}
     />
   );
+  const submissionRows = compact([
+    ...entries.map(entry =>
+      rowOf(
+        entry,
+        compact([
+          format.time(entry.submittedAt),
+          entry.attempts > 1 && t('board.attempt', {count: entry.attempts}),
+        ]).join(' · '),
+      ),
+    ),
+    missing.length > 0 && (
+      <Row
+        key="missing"
+        title={t(session.open ? 'board.missing' : 'board.missed')}
+        detail={missing.map(({name}) => name).join(', ')}
+      />
+    ),
+    session.studentCount === 0 && (
+      <Row
+        key="nobody"
+        title={t(session.open ? 'board.waitingTitle' : 'board.nothingSubmitted')}
+        detail={session.open && t('board.nobodyYet')}
+      />
+    ),
+  ]);
 
   return (
     <>
@@ -88,29 +114,7 @@ export function Comparisons({session, comparisons}: Props): ReactNode {
       <Card
         title={t('board.submissions')}
         action={<Text variant="caption">{t('students', {count: session.studentCount})}</Text>}>
-        <Rows>
-          {entries.map(entry =>
-            rowOf(
-              entry,
-              compact([
-                format.time(entry.submittedAt),
-                entry.attempts > 1 && t('board.attempt', {count: entry.attempts}),
-              ]).join(' · '),
-            ),
-          )}
-          {missing.length > 0 && (
-            <Row
-              title={t(session.open ? 'board.missing' : 'board.missed')}
-              detail={missing.map(({name}) => name).join(', ')}
-            />
-          )}
-          {session.studentCount === 0 && (
-            <Row
-              title={t(session.open ? 'board.waitingTitle' : 'board.nothingSubmitted')}
-              detail={session.open && t('board.nobodyYet')}
-            />
-          )}
-        </Rows>
+        <PagedRows items={submissionRows} pageSize={Infinity} renderRow={row => row} />
       </Card>
       {session.open && others.length > 0 && (
         <Card title={t('board.others')}>

@@ -18,6 +18,7 @@ import {EmptyState} from '../../../components/States';
 import {useSyncStatus} from '../../../hooks/sync';
 import {useFormat} from '../../../hooks/useFormat';
 import {useNavigate} from '../../../navigation/useNavigate';
+import {useStatusTone} from '../../../themes/useStatusTone';
 import {useClassWords} from '../useClassWords';
 import {EntryFigure} from './EntryFigure';
 
@@ -29,6 +30,7 @@ export function UnsentValues({code}: {code: string}): ReactNode {
       lane === code && change.op === 'submit' ? {id, refusal, ...change.body} : [],
     ),
   );
+  const tone = useStatusTone();
   if (unsent.length === 0) return null;
   return (
     <Card title={t('results.unsent')}>
@@ -40,7 +42,7 @@ export function UnsentValues({code}: {code: string}): ReactNode {
             detail={`${words.subject(subject)} · ${words.figure(value, measured.unit)}`}
             trailing={
               <Chip
-                tone={refusal ? 'severe' : 'accent'}
+                tone={refusal ? 'severe' : tone}
                 label={t(refusal ? `common:refusals.${refusal.error}` : 'results.waiting')}
               />
             }
@@ -52,6 +54,7 @@ export function UnsentValues({code}: {code: string}): ReactNode {
 }
 
 export function StudentBoard({board}: {board: ClassBoard}): ReactNode {
+  const tone = useStatusTone();
   const {t} = useTranslation('classroom');
   const navigation = useNavigate();
   const format = useFormat();
@@ -121,7 +124,7 @@ export function StudentBoard({board}: {board: ClassBoard}): ReactNode {
           action={
             meanError !== null && (
               <Chip
-                tone="accent"
+                tone={tone}
                 label={t('results.meanError', {value: words.figure(meanError, 'deg')})}
               />
             )

@@ -1,4 +1,10 @@
-import {searchTerms, searchTextOf, type Client, type ClientStatus} from '@plumbline/core';
+import {
+  nameInQuery,
+  searchTerms,
+  searchTextOf,
+  type Client,
+  type ClientStatus,
+} from '@plumbline/core';
 import {partition} from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {memo, useDeferredValue, useMemo, useState, type ReactNode} from 'react';
@@ -24,6 +30,8 @@ const searchTextFor = perRecord(searchTextOf);
 
 interface Props {
   onChoose: (clientId: string) => void;
+  /** Nobody matches, and the user wants to add the person whom they searched for. */
+  onNew: (name: string) => void;
 }
 
 // A row that survives a keystroke is not drawn again.
@@ -31,7 +39,7 @@ const ClientRow = memo(function ClientRow({
   client,
   status,
   onChoose,
-}: Props & {client: Client; status: ClientStatus}) {
+}: Pick<Props, 'onChoose'> & {client: Client; status: ClientStatus}) {
   return (
     <Row
       singleLine
@@ -45,7 +53,7 @@ const ClientRow = memo(function ClientRow({
 });
 
 /** The user's clients under a search box and a filter. */
-export function ClientFinder({onChoose}: Props): ReactNode {
+export function ClientFinder({onChoose, onNew}: Props): ReactNode {
   const {t} = useTranslation('clients');
   const charts = useCharts();
   const statusOf = useStatusOf();
@@ -96,6 +104,7 @@ export function ClientFinder({onChoose}: Props): ReactNode {
             tone="neutral"
             title={t('noMatch.title')}
             message={t('noMatch.message')}
+            action={{label: t('new'), onPress: () => onNew(nameInQuery(query))}}
           />
         }
         renderRow={({chart}) => (

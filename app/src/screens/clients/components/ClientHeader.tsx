@@ -1,4 +1,4 @@
-import {injuriesByState, type Chart} from '@plumbline/core';
+import {injuriesByState, trainsClient, type Chart} from '@plumbline/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,11 +8,13 @@ import {Chip} from '../../../components/Chip';
 import {Icon} from '../../../components/Icon';
 import {ProgressRing} from '../../../components/Progress';
 import {Text} from '../../../components/Text';
+import {useMe} from '../../../hooks/me';
 import {useNavigate} from '../../../navigation/useNavigate';
 import {injuryName} from '../../injuries/injuryName';
 import {balanceOf, useBalanceWords} from '../../payments/useBalanceWords';
 import {useClientFacts} from '../useClientFacts';
 import {useStatusOf} from '../useStatusOf';
+import {useTrainerName} from '../useTrainerName';
 import {StatusChip} from './StatusChip';
 
 /** The client at a glance. It opens their profile. */
@@ -24,6 +26,8 @@ export function ClientHeader({chart}: {chart: Chart}): ReactNode {
   const status = useStatusOf()(chart);
   const sessions = useBalanceWords()(chart);
   const balance = balanceOf(chart);
+  const name = useTrainerName(client.trainerId);
+  const trainer = !trainsClient(useMe().profile, client) && t('clients:trainedBy', {name});
   const {open} = injuriesByState(chart.injuries);
   const injuries =
     open[0] &&
@@ -37,6 +41,7 @@ export function ClientHeader({chart}: {chart: Chart}): ReactNode {
         t('clients:profile.title'),
         facts,
         t(`clients:status.${status}`),
+        trainer,
         injuries,
         sessions,
       ]
@@ -49,6 +54,7 @@ export function ClientHeader({chart}: {chart: Chart}): ReactNode {
         <Text variant="strong">{facts}</Text>
         <View className="-mr-2 flex-row flex-wrap gap-1">
           <StatusChip status={status} />
+          {trainer ? <Chip label={trainer} /> : null}
           {injuries ? <Chip tone="moderate" label={injuries} /> : null}
         </View>
       </View>

@@ -8,7 +8,7 @@ export function CountField({usual, ...field}: FieldProps & {usual: number[]}): R
   return (
     <View className="gap-0.5">
       <Field inputMode="numeric" selectTextOnFocus {...field} />
-      <View className="flex-row flex-wrap gap-x-2">
+      <View className="flex-row flex-wrap gap-x-1.5">
         {usual.map(String).map(count => (
           <ChoiceChip
             key={count}

@@ -6,6 +6,7 @@ import type {ButtonProps} from '../../../components/Button';
 import {Person} from '../../../components/Person';
 import type {AssessmentDraft} from '../../../hooks/assessments';
 import {useUploadProgress} from '../../../hooks/media';
+import {useSyncStatus} from '../../../hooks/sync';
 import {useNavigate} from '../../../navigation/useNavigate';
 import {useClientFacts} from '../../clients/useClientFacts';
 
@@ -14,10 +15,13 @@ export function DraftHeader({bundle, draft}: {bundle: Bundle; draft: AssessmentD
   const {t} = useTranslation('media');
   const factsOf = useClientFacts();
   const progress = useUploadProgress(bundle, draft.assessment.id);
+  const online = useSyncStatus(status => status.online);
   return (
     <Person
       name={bundle.client.name}
-      detail={progress ? t('uploading', progress) : factsOf(bundle.client)}
+      detail={
+        progress ? t(online ? 'uploading' : 'uploadingOffline', progress) : factsOf(bundle.client)
+      }
     />
   );
 }

@@ -29,6 +29,7 @@ export function TrendCard({bundle}: {bundle: Bundle}): ReactNode {
   if (!trend) return null;
 
   const {side, first, latest} = trend.focus;
+  const hasTwoVisits = trend.lines.some(({points}) => points.length > 1);
   const {name, change, inUserUnits} = wordsOf(latest);
   const spoken = (line: TrendLine): string =>
     onSide(
@@ -61,17 +62,19 @@ export function TrendCard({bundle}: {bundle: Bundle}): ReactNode {
           />
         )}
       </View>
-      <TrendChart
-        trend={trend}
-        label={[name, ...trend.lines.map(spoken)].join('. ')}
-        axisLabel={stored =>
-          format.number(inUserUnits(stored)) + (latest.unit === 'deg' ? '°' : '')
-        }
-      />
+      {hasTwoVisits && (
+        <TrendChart
+          trend={trend}
+          label={[name, ...trend.lines.map(spoken)].join('. ')}
+          axisLabel={stored =>
+            format.number(inUserUnits(stored)) + (latest.unit === 'deg' ? '°' : '')
+          }
+        />
+      )}
       <Text variant="caption" className="-mt-2">
         {compact([
           t('trend.latest', {values: latestOf(trend)}),
-          first === latest ? t('trend.measureAgain') : trend.band && t('trend.band'),
+          hasTwoVisits ? trend.band && t('trend.band') : t('trend.measureAgain'),
         ]).join(' ')}
       </Text>
       {picking && (

@@ -2,21 +2,22 @@ import {oppositeRomTarget, type Measurement, type RomHistory} from '@plumbline/c
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {Button} from '../../../components/Button';
+import {Button, IconButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Chip} from '../../../components/Chip';
 import {Divider} from '../../../components/Row';
-import {Notice} from '../../../components/States';
 import {Text} from '../../../components/Text';
 import {useVoice} from '../../../hooks/useVoice';
 import type {RomCapture} from '../../../store/romCaptureSlice';
+import {useStatusTone} from '../../../themes/useStatusTone';
 import type {Meter} from '../useMeter';
 import type {RomValueActions} from '../useRomValues';
 import {angleWords, normWords} from '../wording';
-import {LiveReading, Reading} from './Reading';
+import {LiveReading, Reading, Step} from './Reading';
 
 /** `mark` repeats the figure's mark on the dial. */
 function Reference({
@@ -43,19 +44,6 @@ function Reference({
   );
 }
 
-/** It keeps room for two lines, so that the card does not jump from step to step. */
-function Step({text}: {text: string}): ReactNode {
-  return (
-    <View className="min-h-[36px] justify-center">
-      <View aria-live="polite">
-        <Text variant="label" className="text-center">
-          {text}
-        </Text>
-      </View>
-    </View>
-  );
-}
-
 /** The string that says what to do next. */
 function stepKey({target, zeroed, upperReading}: RomCapture): string {
   const {method, region} = target.movement;
@@ -72,18 +60,29 @@ interface Props {
   actions: RomValueActions;
   meter: Meter;
   values: Measurement[];
-  history: RomHistory;
+  history: RomHistory | undefined;
+  keptLabel: string;
+  onByHand: (byHand: boolean) => void;
 }
 
-export function DialCard({capture, actions, meter, values, history}: Props): ReactNode {
+export function DialCard({
+  capture,
+  actions,
+  meter,
+  values,
+  history,
+  keptLabel,
+  onByHand,
+}: Props): ReactNode {
   const voice = useVoice();
   const {t, format} = voice;
+  const keptTone = useStatusTone();
   const {target, unsaved, handsFree, problem} = capture;
   const {movement} = target;
   const {settled, marks} = actions;
   const opposite = oppositeRomTarget(target);
   const otherSide = values.find(({key}) => key === opposite?.key);
-  const lastVisit = history.values.get(target.key);
+  const lastVisit = history?.values.get(target.key);
   const dial = {movement, otherSide: otherSide?.value, lastVisit: lastVisit?.value};
 
   function reading(): ReactNode {
@@ -92,7 +91,7 @@ export function DialCard({capture, actions, meter, values, history}: Props): Rea
       return (
         <>
           <Reading {...dial} value={settled.value}>
-            <Chip tone="accent" icon={CircleCheck} label={t('common:saved')} />
+            <Chip tone={keptTone} icon={CircleCheck} label={keptLabel} />
           </Reading>
           {settled.readings && (
             <Text variant="caption" className="text-center">
@@ -143,25 +142,30 @@ export function DialCard({capture, actions, meter, values, history}: Props): Rea
     }
     const then = t(`rom:then.${handsFree ? 'hold' : capture.zeroed ? 'capture' : 'zero'}`);
     return (
-      <>
-        <LiveReading
-          {...dial}
-          display={meter.display}
-          offStraight={marks.offStraight}
-          handsFree={handsFree}
-        />
-        {problem ? (
-          <Notice tone="severe" text={t(`rom:problems.${problem}`)} />
-        ) : (
-          <Step text={t(stepKey(capture), {then, upper: capture.upperReading})} />
-        )}
-      </>
+      <LiveReading
+        {...dial}
+        display={meter.display}
+        offStraight={marks.offStraight}
+        handsFree={handsFree}
+        problem={problem}
+        step={t(stepKey(capture), {then, upper: capture.upperReading})}
+      />
     );
   }
 
   return (
     <Card>
       {reading()}
+      {!meter.sensorMissing && !settled && (
+        <View className="absolute right-2 top-2">
+          <IconButton
+            variant="tinted"
+            icon={capture.byHand ? Smartphone : Keyboard}
+            label={t(capture.byHand ? 'rom:byHand.off' : 'rom:byHand.on')}
+            onPress={() => onByHand(!capture.byHand)}
+          />
+        </View>
+      )}
       <Divider />
       <View className="flex-row gap-2">
         <Reference figure={normWords(movement)} label={t('rom:normal')} />
@@ -172,11 +176,13 @@ export function DialCard({capture, actions, meter, values, history}: Props): Rea
             mark="h-3 w-[3px] bg-ink"
           />
         )}
-        <Reference
-          figure={lastVisit && angleWords(movement, lastVisit.value, voice)}
-          label={lastVisit ? format.day(lastVisit.assessment.date) : t('rom:lastVisit')}
-          mark="h-2 w-2 bg-soft"
-        />
+        {history && (
+          <Reference
+            figure={lastVisit && angleWords(movement, lastVisit.value, voice)}
+            label={lastVisit ? format.day(lastVisit.assessment.date) : t('rom:lastVisit')}
+            mark="h-2 w-2 bg-soft"
+          />
+        )}
       </View>
     </Card>
   );

@@ -8,7 +8,9 @@ import {View} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {ProgressBar} from '../../../components/Progress';
 import {Notice} from '../../../components/States';
+import {Text} from '../../../components/Text';
 import {useVoice} from '../../../hooks/useVoice';
+import type {RomCapture} from '../../../store/romCaptureSlice';
 import type {Meter} from '../useMeter';
 import {verdictChip} from '../wording';
 import {Dial, type DialProps} from './Dial';
@@ -30,14 +32,37 @@ export function Reading({
   );
 }
 
+/** It keeps room for two lines, so that the card does not jump from step to step. */
+export function Step({text}: {text: string}): ReactNode {
+  return (
+    <View className="min-h-[36px] justify-center">
+      <View aria-live="polite">
+        <Text variant="label" className="text-center">
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
 interface LiveProps extends DialProps {
   display: Meter['display'];
   offStraight: OffStraight;
   handsFree: boolean;
+  problem: RomCapture['problem'];
+  /** What to do next, when nothing is wrong. */
+  step: string;
 }
 
 /** The only part of the screen that the sensor redraws. */
-export function LiveReading({display, offStraight, handsFree, ...dial}: LiveProps): ReactNode {
+export function LiveReading({
+  display,
+  offStraight,
+  handsFree,
+  problem,
+  step,
+  ...dial
+}: LiveProps): ReactNode {
   const {t} = useTranslation('rom');
   const subscribe = useCallback(
     (onChange: () => void) => {
@@ -47,19 +72,34 @@ export function LiveReading({display, offStraight, handsFree, ...dial}: LiveProp
     [display],
   );
   const {steady, degrees, held, needsRest} = useSyncExternalStore(subscribe, () => display.value);
+  // One thing is said at a time: a reading to start again, then calibration, then a mistimed tap.
+  const mustRestart = problem !== null && problem !== 'unsteady';
+  const asksForRest = needsRest && !mustRestart;
+
+  function advice(): ReactNode {
+    if (asksForRest) return <Notice icon={Smartphone} text={t('rest.offer')} />;
+    if (problem === 'unsteady' && steady) return <Step text={t('steadyAgain')} />;
+    return problem ? (
+      <Notice tone="severe" text={t(`problems.${problem}`)} />
+    ) : (
+      <Step text={step} />
+    );
+  }
+
   return (
     <View testID="live-reading" className="gap-3">
       <Reading
         {...dial}
         value={degrees === null ? null : signedRom(dial.movement, degrees, offStraight)}>
-        {steady ? (
-          <Chip tone="good" icon={CircleCheck} label={t('rom:steady')} />
-        ) : (
-          <Chip tone="mild" icon={Hand} label={t('rom:holdStill')} />
-        )}
+        {!asksForRest &&
+          (steady ? (
+            <Chip tone="good" icon={CircleCheck} label={t('rom:steady')} />
+          ) : (
+            <Chip tone="mild" icon={Hand} label={t('rom:holdStill')} />
+          ))}
       </Reading>
       {handsFree && <ProgressBar share={held} label={t('rom:handsFree.hold')} />}
-      {needsRest && <Notice icon={Smartphone} text={t('rom:rest.offer')} />}
+      {advice()}
     </View>
   );
 }

@@ -9,20 +9,28 @@ import {
   type RomSide,
   type RomTarget,
 } from '@plumbline/core';
+import User from 'lucide-react-native/icons/user';
 import {memo, type PropsWithChildren, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
+import {Icon} from '../../../components/Icon';
 import {Segmented} from '../../../components/Segmented';
 import {Select} from '../../../components/Select';
+import {Text} from '../../../components/Text';
 import {useVoice} from '../../../hooks/useVoice';
 import {romCapture} from '../../../store/romCaptureSlice';
 import {useAppDispatch} from '../../../store/store';
 import {angleWords} from '../wording';
 
-type Props = PropsWithChildren<{target: RomTarget; values: Measurement[]}>;
+type Props = PropsWithChildren<{clientName?: string; target: RomTarget; values: Measurement[]}>;
 
 /** Chooses the joint, the movement and the side. */
-export const TargetCard = memo(function TargetCard({target, values, children}: Props): ReactNode {
+export const TargetCard = memo(function TargetCard({
+  clientName,
+  target,
+  values,
+  children,
+}: Props): ReactNode {
   const voice = useVoice();
   const {t} = voice;
   const dispatch = useAppDispatch();
@@ -41,6 +49,14 @@ export const TargetCard = memo(function TargetCard({target, values, children}: P
 
   return (
     <Card>
+      {clientName ? (
+        <View className="-mb-1.5 -mt-2 flex-row items-center gap-1.5 px-1">
+          <Icon shape={User} size={14} colour="soft" />
+          <Text variant="label" numberOfLines={1} className="flex-1">
+            {clientName}
+          </Text>
+        </View>
+      ) : null}
       <View className="flex-row gap-2.5">
         <Select
           hideLabel

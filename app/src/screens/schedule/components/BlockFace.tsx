@@ -6,6 +6,7 @@ import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
 import {useTheme} from '../../../themes/Theme';
 import {TONES} from '../../../themes/tones';
+import {useStatusTone} from '../../../themes/useStatusTone';
 import {ATTENDANCE_TONES, type Visit} from '../visits';
 import {AttendanceChip} from './AttendanceChip';
 import {MarkButtons} from './MarkButtons';
@@ -33,7 +34,7 @@ export function BlockFace({
   const {t} = useTranslation('schedule');
   const format = useFormat();
   const {colours} = useTheme();
-  const {ground, fill, text} = TONES[ATTENDANCE_TONES[booking.attendance]];
+  const {ground, fill, text} = TONES[useStatusTone(ATTENDANCE_TONES[booking.attendance])];
   const start = format.time(booking.start);
   const times = `${start}–${format.time(bookingEnd(booking))}`;
   const size = faceFor(width);

@@ -10,6 +10,8 @@ export function FacilityFields({
   form: Form<Pick<Facility, 'name' | 'timeZone' | 'currency'>>;
 }): ReactNode {
   const {t} = useTranslation('welcome');
+  const timeZone = form.text('timeZone', 'currency');
+  const currency = form.text('currency');
   return (
     <>
       <Field label={t('facility.name')} autoCapitalize="words" {...form.text('name', 'timeZone')} />
@@ -18,14 +20,16 @@ export function FacilityFields({
         hint={t('facility.timeZoneHint')}
         autoCapitalize="none"
         autoCorrect={false}
-        {...form.text('timeZone', 'currency')}
+        {...timeZone}
+        error={timeZone.error && t('facility.timeZoneError')}
       />
       <Field
         label={t('facility.currency')}
         hint={t('facility.currencyHint')}
         autoCapitalize="characters"
         autoCorrect={false}
-        {...form.text('currency')}
+        {...currency}
+        error={currency.error && t('facility.currencyError')}
       />
     </>
   );
