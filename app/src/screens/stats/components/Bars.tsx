@@ -123,7 +123,8 @@ export function Bars({title, bars}: {title: string; bars: Bar[]}): ReactNode {
         role="img"
         aria-label={[title, ...readings.filter((_, index) => totals[index])].join('. ')}
         onLayout={({nativeEvent}) => setWidth(known => nativeEvent.layout.width || known)}
-        onStartShouldSetResponder={() => true}
+        // Captured, or a touch that lands on a bar would go to the chart library.
+        onStartShouldSetResponderCapture={() => true}
         onResponderRelease={({nativeEvent}) => {
           const index = Math.floor((nativeEvent.locationX / width) * bars.length);
           setTouchedName(bars[clamp(index, 0, bars.length - 1)]?.name);
