@@ -50,4 +50,6 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: './src/testing/startServer.js',
   testTimeout: 300_000,
+  // One for each platform. More would transform the same files twice.
+  maxWorkers: 2,
 };

@@ -27,7 +27,11 @@ module.exports = {
   darkMode: 'class',
   theme: {
     extend: {
-      colors: Object.fromEntries(COLOURS.map(name => [name, `var(--${name})`])),
+      colors: {
+        ...Object.fromEntries(COLOURS.map(name => [name, `var(--${name})`])),
+        // Tailwind's base styles give placeholders this colour, whose own value is too faint.
+        gray: {400: 'var(--soft)'},
+      },
       fontFamily: {
         rubik: ['Rubik-Regular'],
         'rubik-medium': ['Rubik-Medium'],

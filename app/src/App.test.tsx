@@ -103,7 +103,7 @@ test('a new trainer adds a client, measures a shoulder, and gets findings and a 
   for (const tab of ['Findings', 'Injuries', 'Attendance', 'Payments', 'Assessments'])
     await tap(tab, 'tab');
   await expectText('Analysed');
-  while (!screen.queryByRole('tab', {name: 'Home'})) await tap('Back');
+  await tap('Back');
   for (const tab of ['Clients', 'Schedule', 'Stats']) await tap(tab, 'tab');
   await expectText('New registrations');
 

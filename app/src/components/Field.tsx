@@ -86,7 +86,7 @@ export function Field({
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={1.6}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 px-3 py-2.5 font-rubik text-[16px] text-ink outline-none placeholder:text-soft web:placeholder-shown:text-soft ${input.multiline ? 'min-h-[96px]' : 'min-h-[45px]'}`}
+          className={`min-w-0 flex-1 px-3 py-2.5 font-rubik text-[16px] text-ink outline-none ${input.multiline ? 'min-h-[96px]' : 'min-h-[45px]'}`}
           {...input}
         />
         {typeof trailing === 'string' ? (

@@ -53,7 +53,7 @@ export function ScoreField({
         placeholderTextColor={colours.soft}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={1.1}
-        className="min-h-[44px] w-[66px] py-0 pl-1 pr-1.5 text-right font-rubik-semibold text-[20px] text-ink outline-none placeholder:text-soft web:placeholder-shown:text-soft"
+        className="min-h-[44px] w-[66px] py-0 pl-1 pr-1.5 text-right font-rubik-semibold text-[20px] text-ink outline-none"
       />
       <Text variant="caption">{unit}</Text>
     </View>
