@@ -17,10 +17,10 @@ function dated(measurement: Measurement, assessment: Assessment): DatedMeasureme
   const [name, ownSide] = measurement.key.split(/\.(?=[LR]$)/);
   const side = ownSide ?? assessment.side;
   return {
-    ...measurement,
     assessment,
     measure: [assessment.type, assessment.dynamicTest, name].join(),
     side: side === 'L' || side === 'R' ? side : 'none',
+    ...measurement,
   };
 }
 

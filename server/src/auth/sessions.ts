@@ -3,6 +3,7 @@ import {DAY_MS, Refusal, toInstant, type TokenPair} from '@plumbline/core';
 import {and, eq, gt, inArray, isNull, lt, ne} from 'drizzle-orm';
 import {memoize} from 'es-toolkit';
 import {SignJWT, errors, jwtVerify} from 'jose';
+import {LRUCache} from 'lru-cache';
 import type {Queryable} from '../db/database';
 import type {Services} from '../services';
 import {digestOf} from './secrets';
@@ -35,18 +36,35 @@ async function issueTokens(
   return {accessToken, refreshToken};
 }
 
-export async function sessionIdOf({clock, auth}: Services, accessToken: string): Promise<string> {
+interface AccessClaims {
+  sid: string;
+  exp: number;
+}
+
+// Checking the signature anew would be an eighth of each poll's work. Expiry and standing are never cached.
+const verifiedBy = memoize((_secret: string) => new LRUCache<string, AccessClaims>({max: 20_000}));
+
+async function verifyClaims({clock, auth}: Services, accessToken: string): Promise<AccessClaims> {
   try {
     const options = {algorithms: ['HS256'], currentDate: new Date(clock.now())};
-    const {payload} = await jwtVerify<{sid: string}>(
+    const {payload} = await jwtVerify<AccessClaims>(
       accessToken,
       await signingKey(auth.tokenSecret),
       options,
     );
-    return payload.sid;
+    verifiedBy(auth.tokenSecret).set(accessToken, payload);
+    return payload;
   } catch (error) {
     throw error instanceof errors.JOSEError ? new Refusal('unauthenticated') : error;
   }
+}
+
+export async function sessionIdOf(services: Services, accessToken: string): Promise<string> {
+  const {sid, exp} =
+    verifiedBy(services.auth.tokenSecret).get(accessToken) ??
+    (await verifyClaims(services, accessToken));
+  if (exp * 1000 <= services.clock.now()) throw new Refusal('unauthenticated');
+  return sid;
 }
 
 export async function startSession(

@@ -6,6 +6,7 @@ import {
   type ProgramItem,
 } from '@plumbline/core';
 import {compact, isEqual} from 'es-toolkit';
+import {intersection, sortBy} from 'es-toolkit';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Plus from 'lucide-react-native/icons/plus';
 import {memo, useDeferredValue, type ReactNode} from 'react';
@@ -67,8 +68,8 @@ function ItemRow({item, precautions, onOptions}: RowOptions & {item: ProgramItem
 // Compared by value, because a save or a sync hands back copies of unchanged items.
 const SteadyItemRow = memo(ItemRow, isEqual);
 
-/** Enough of a group to fill the screen. The rest of a long program follows a frame later. */
-const FIRST_ROWS = 6;
+/** Enough to fill the screen. The rest of a long program follows a frame later. */
+const FIRST_ROWS = 7;
 
 /** A card for each category. Without the two handlers it is read-only, and leaves out empty ones. */
 export function ProgramGroups({
@@ -78,6 +79,7 @@ export function ProgramGroups({
 }: RowOptions & {items: ProgramItem[]; onAdd?: (category: Category) => void}): ReactNode {
   const {t} = useTranslation('program');
   const rows = useDeferredValue(Infinity, FIRST_ROWS);
+  const drawn = sortBy(items, [({category}) => CATEGORIES.indexOf(category)]).slice(0, rows);
   return CATEGORIES.map(category => {
     const title = t(`categories.${category}`);
     const group = items.filter(item => item.category === category);
@@ -100,7 +102,7 @@ export function ProgramGroups({
           <Text variant="caption">{t('emptyGroup')}</Text>
         ) : (
           <Rows>
-            {group.slice(0, rows).map((item, place) => (
+            {intersection(group, drawn).map((item, place) => (
               <SteadyItemRow key={place} item={item} {...options} />
             ))}
           </Rows>
