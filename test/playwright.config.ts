@@ -4,7 +4,8 @@ import {PHONE_VIEWPORT, chromiumOptions} from './support/webApp';
 export default defineConfig({
   globalSetup: './support/playwrightSetup.ts',
   reporter: 'list',
-  workers: 2,
+  // One more than two cores, since a test spends part of its time waiting on sensors and timers.
+  workers: 3,
   timeout: 120_000,
   expect: {timeout: 15_000},
   forbidOnly: Boolean(process.env.CI),

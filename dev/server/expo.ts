@@ -1,9 +1,13 @@
 import {spawn, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import {createRequire} from 'node:module';
+import {availableParallelism} from 'node:os';
 import {fileURLToPath} from 'node:url';
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+// By itself Metro leaves a core free, which on two cores doubles a first build.
+const EVERY_CORE = ['--max-workers', String(Math.min(availableParallelism(), 8))];
 
 export const projectPath = (path: string): string =>
   fileURLToPath(new URL(`../../${path}`, import.meta.url));
@@ -14,7 +18,7 @@ export function startExpo(
   args: string[],
   env: Record<string, string> = {},
 ): ChildProcess {
-  return spawn(process.execPath, [EXPO_CLI, ...args], {
+  return spawn(process.execPath, [EXPO_CLI, ...args, ...EVERY_CORE], {
     cwd: projectPath(workspace),
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {

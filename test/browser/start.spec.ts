@@ -79,3 +79,21 @@ test('a forgotten password is reset with the mailed code', async ({openApp, serv
   await phone.tap('Set password and sign in');
   await expect(phone.text('No clients yet')).toBeVisible();
 });
+
+test('a crashed screen is reported, and offers a way back', async ({openApp, server}) => {
+  const phone = await openApp(await server.newAdmin());
+  await phone.text('No clients yet').waitFor();
+  const reported = await phone.page.evaluateHandle(() => {
+    const errors = [];
+    console.error = error => errors.push(error.message);
+    crypto.randomUUID = () => {
+      throw new Error('No ids today');
+    };
+    return errors;
+  });
+  await phone.tap('New client');
+  await expect(phone.text('This screen stopped working')).toBeVisible();
+  expect(await reported.jsonValue()).toContain('No ids today');
+  await phone.tap('Back');
+  await expect(phone.text('No clients yet')).toBeVisible();
+});

@@ -103,6 +103,10 @@ async function runOnce(server, clock, seed: number) {
       const name = chance.pick(network.delayedRequests());
       if (name) await network.deliverLate(name).catch(() => undefined);
     },
+    retryFailedAnalyses: async ({engine}) => {
+      for (const entry of engine.status().outbox)
+        if (entry.state === 'failed') await engine.retry(entry);
+    },
     toggleNetwork: ({name}) => network.offline.delete(name) || network.offline.add(name),
     jumpClock: phone => {
       phone.wrongClock.by += chance.between(-DAY_MS, DAY_MS);
@@ -139,6 +143,7 @@ async function runOnce(server, clock, seed: number) {
 
   network.healed = true;
   clientIds.length = 0;
+  for (const phone of phones) await step('retryFailedAnalyses', phone);
   for (const phone of [...phones, ...phones]) await step('sync', phone);
   while (network.delayedRequests().length > 0) await step('deliverLate', null);
   for (const phone of [...phones, ...phones]) await step('sync', phone);

@@ -46,6 +46,7 @@ tour('admin, lectures and settings', async ({openApp, demo, shot, t}) => {
   const stay = async () => {};
 
   await phone.tab(t('tabs.more'));
+  await shot(phone, 'settings-more');
   await visit(t('settings:more.Trainers'), 'admin-trainers', stay);
   await visit(DEMO_LOGINS.trainer.displayName, 'admin-trainer', stay);
   await visit(t('admin:deactivate.action'), 'admin-deactivate', close);
@@ -59,6 +60,7 @@ tour('admin, lectures and settings', async ({openApp, demo, shot, t}) => {
   await back();
 
   await visit(t('settings:more.Settings'), 'settings-admin', stay);
+  await visit(t('settings:appearance.title'), 'settings-appearance');
   for (const page of ['profile', 'password', 'facility'])
     await visit(t(`settings:${page}.title`), `settings-${page}`);
   await visit(t('settings:deletion.action'), 'settings-deletion');

@@ -8,6 +8,7 @@ import {EmptyState} from '../../components/States';
 import {useMe} from '../../hooks/me';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useIsDeleted} from '../clients/useIsDeleted';
+import {ClientHeader} from '../clients/components/ClientHeader';
 import {EarlierPrograms} from './components/EarlierPrograms';
 import {ExercisePicker} from './components/ExercisePicker';
 import {HandoutButton} from './components/HandoutButton';
@@ -60,6 +61,7 @@ export function ProgramTab({bundle}: {bundle: Bundle}): ReactNode {
           </>
         )
       }>
+      <ClientHeader chart={bundle} />
       <HeldRegionsCard clientId={bundle.client.id} held={precautions.held} />
       {!isEmpty && <ProgramHeading {...draft} />}
       {mayEdit && !isDirty && draft.offers.length > 0 && <OffersCard {...draft} />}
