@@ -8,4 +8,4 @@ function Video({ref}) {
   return null;
 }
 
-module.exports = {__esModule: true, default: Video, ViewType: {TEXTURE: 0, SURFACE: 1}, seek};
+module.exports = {__esModule: true, default: Video, seek};

@@ -1,5 +1,6 @@
 export * from './access/policy';
 export * from './analysis';
+export * from './attemptEach';
 export * from './calendar';
 export * from './classroom';
 export * from './dynamic';

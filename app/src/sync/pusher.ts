@@ -1,5 +1,5 @@
-import {WRITE_HEADERS, restCallFor, type RestCall} from '@plumbline/core';
-import {forEachAsync, uniq} from 'es-toolkit';
+import {WRITE_HEADERS, attemptEach, restCallFor, type RestCall} from '@plumbline/core';
+import {uniq} from 'es-toolkit';
 import type {Http} from '../api/http';
 import {sendWrite} from '../api/sync/syncApi';
 import {backoffMs} from './backoff';
@@ -109,13 +109,7 @@ export function createPusher({
   return {
     push: async () => {
       // Every lane finishes before a failure is passed on, so that no two pushes ever overlap.
-      const failures: unknown[] = [];
-      const pushOrNote = (lane: string): Promise<void> =>
-        pushLane(lane).catch((error: unknown) => void failures.push(error));
-      await forEachAsync(uniq(waiting().map(({lane}) => lane)), pushOrNote, {
-        concurrency: LANES_AT_ONCE,
-      });
-      if (failures.length > 0) throw failures[0];
+      await attemptEach(uniq(waiting().map(({lane}) => lane)), pushLane, LANES_AT_ONCE);
     },
     endBackoff: () => {
       for (const setback of setbacks.values()) {

@@ -1,4 +1,4 @@
-import {ACCOUNT_REMOVAL_MS, belongsTo, isStayingOn, toInstant} from '@plumbline/core';
+import {ACCOUNT_REMOVAL_MS, attemptEach, belongsTo, isStayingOn, toInstant} from '@plumbline/core';
 import {and, eq, inArray, lte, type SQL} from 'drizzle-orm';
 import {sortBy} from 'es-toolkit';
 import {accounts, profiles} from '../auth/tables';
@@ -83,8 +83,6 @@ async function removeAccount(services: Services, profile: Profile, isDue: SQL): 
 export async function sweepDeletedAccounts(services: Services): Promise<void> {
   const {db, clock} = services;
   const isDue = lte(profiles.deletionRequestedAt, toInstant(clock.now() - ACCOUNT_REMOVAL_MS));
-  const failures: unknown[] = [];
-  for (const profile of await db.select().from(profiles).where(isDue))
-    await removeAccount(services, profile, isDue).catch((error: unknown) => failures.push(error));
-  if (failures.length > 0) throw failures[0];
+  const due = await db.select().from(profiles).where(isDue);
+  await attemptEach(due, profile => removeAccount(services, profile, isDue));
 }

@@ -1,3 +1,4 @@
+import {attemptEach} from '@plumbline/core';
 import type {FastifyBaseLogger} from 'fastify';
 import {sweepSessions} from '../auth/sessions';
 import {sweepDeletedAccounts} from '../deletion/sweep';
@@ -19,9 +20,7 @@ const STEPS = [
 
 /** Removes whatever has come due. A step that fails does not hold up the rest. */
 export async function sweep(services: Services): Promise<void> {
-  const failures: unknown[] = [];
-  for (const step of STEPS) await step(services).catch((error: unknown) => failures.push(error));
-  if (failures.length > 0) throw failures[0];
+  await attemptEach(STEPS, step => step(services));
 }
 
 /** Sweeps now and then hourly. The returned function stops it, after any sweep under way. */

@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import Video, {ViewType, type VideoRef} from 'react-native-video';
+import Video, {type VideoRef} from 'react-native-video';
 import type {ClipViewProps} from './parts';
 
 /** iOS reports no end to a seek that had nowhere to go. */
@@ -46,8 +46,6 @@ export function PhoneClipView({
       disableFocus
       mixWithOthers="mix"
       resizeMode="contain"
-      // Android's default surface ignores the zoom and the turn of the views around it.
-      viewType={ViewType.TEXTURE}
       progressUpdateInterval={50}
       onLoad={({naturalSize, duration}) => {
         setLoadedUri(uri);
